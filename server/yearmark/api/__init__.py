@@ -9,7 +9,7 @@ from yearmark.api.schemas import ErrorSchema
 
 
 class YearmarkApi(Api):
-    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]  # Inferred as the default schema class.
+    ERROR_SCHEMA = ErrorSchema
 
 
 def register_api(app: Flask) -> None:

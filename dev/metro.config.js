@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [config.resolver.blockList, /[\\/]server[\\/]\.venv[\\/]/].flat();
+// expo-sqlite loads its browser build from a WebAssembly asset.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,11 @@
+// Metro cannot import .sql files, so the app reads the generated migrations from one JSON file.
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { writeFileSync } from 'node:fs';
+
+const migrations = readMigrationFiles({ migrationsFolder: 'lib/database/migrations' });
+const statementLists = migrations.map(({ sql }) => sql.map((statement) => statement.trim()));
+
+writeFileSync(
+  'lib/database/migrations.generated.json',
+  `${JSON.stringify(statementLists, null, 2)}\n`,
+);

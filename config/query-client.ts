@@ -1,0 +1,29 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import type { ParseKeys } from 'i18next';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** Replaces the general failure message. Null when the caller shows the failure itself. */
+      errorMessageKey?: ParseKeys | null;
+    };
+  }
+}
+
+/**
+ * The defaults suit the local database: a read stays fresh until a write invalidates it, runs
+ * offline, and fails into the error boundary. Every failed write reaches `showError`.
+ */
+export function createQueryClient(showError: (messageKey: ParseKeys) => void): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError: (_error, _variables, _context, { meta }) => {
+        if (meta?.errorMessageKey !== null) showError(meta?.errorMessageKey ?? 'common.saveFailed');
+      },
+    }),
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

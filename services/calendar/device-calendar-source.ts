@@ -1,0 +1,5 @@
+import type { CalendarSource } from './calendar-source';
+
+export function createDeviceCalendarSource(): CalendarSource {
+  return {};
+}

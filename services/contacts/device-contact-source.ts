@@ -1,0 +1,5 @@
+import type { ContactSource } from './contact-source';
+
+export function createDeviceContactSource(): ContactSource {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileExchange } from './file-exchange';
+
+export function createDeviceFileExchange(): FileExchange {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderScheduler } from './reminder-scheduler';
+
+export function createDeviceReminderScheduler(): ReminderScheduler {
+  return {};
+}

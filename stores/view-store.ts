@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+import type { IsoDate } from '@/types/dates';
+import { clampYear } from '@/utils/dates/iso-date';
+
+interface ViewState {
+  /** Null follows today. */
+  readonly visibleYear: number | null;
+  /** Any day of the visible week. Null follows today. */
+  readonly weekDate: IsoDate | null;
+  readonly quickLookDate: IsoDate | null;
+  /** While set, the grid dims every other marker. */
+  readonly highlightedMarkerId: string | null;
+}
+
+export const useViewStore = create<ViewState>(() => ({
+  visibleYear: null,
+  weekDate: null,
+  quickLookDate: null,
+  highlightedMarkerId: null,
+}));
+
+export function showYear(year: number): void {
+  useViewStore.setState({ visibleYear: clampYear(year) });
+}
+
+export function showWeek(weekDate: IsoDate): void {
+  useViewStore.setState({ weekDate });
+}
+
+export function openQuickLook(quickLookDate: IsoDate): void {
+  useViewStore.setState({ quickLookDate });
+}
+
+export function closeQuickLook(): void {
+  useViewStore.setState({ quickLookDate: null });
+}
+
+export function highlightMarker(highlightedMarkerId: string | null): void {
+  useViewStore.setState({ highlightedMarkerId });
+}

@@ -1,0 +1,3 @@
+export function BirthdayFormScreen(): null {
+  return null;
+}

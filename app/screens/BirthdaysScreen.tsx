@@ -1,0 +1,3 @@
+export function BirthdaysScreen(): null {
+  return null;
+}

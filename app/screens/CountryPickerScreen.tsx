@@ -1,0 +1,3 @@
+export function CountryPickerScreen(): null {
+  return null;
+}

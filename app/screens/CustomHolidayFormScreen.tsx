@@ -1,0 +1,3 @@
+export function CustomHolidayFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LongBreaksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarkerDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarkerFormScreen(): null {
+  return null;
+}

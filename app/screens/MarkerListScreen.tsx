@@ -1,0 +1,3 @@
+export function MarkerListScreen(): null {
+  return null;
+}

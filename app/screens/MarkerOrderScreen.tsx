@@ -1,0 +1,3 @@
+export function MarkerOrderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PermissionGateScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RepeatFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Open while the view store has a `quickLookDate`. */
+export function QuickLookSheet(): null {
+  return null;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Dialog, dialogStyles } from './Dialog';
+
+interface ConfirmDialogProps {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+}
+
+/** Asks before an action that loses data. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      actions={
+        <>
+          <Button
+            variant="neutral"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+            style={dialogStyles.action}
+          />
+          <Button
+            variant="danger"
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={dialogStyles.action}
+          />
+        </>
+      }
+    >
+      <ScrollView style={dialogStyles.text}>
+        <AppText color="secondaryText">{message}</AppText>
+      </ScrollView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,7 @@
+export function createFakeFileExchange() {
+  return {};
+}
+
+export function createFakePrinter() {
+  return {};
+}

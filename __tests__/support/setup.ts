@@ -1,0 +1,49 @@
+import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import * as fastCheck from 'fast-check';
+import { setUpTests } from 'react-native-reanimated';
+
+import { useSelectionStore } from '@/stores/selection-store';
+import { useSnackbarStore } from '@/stores/snackbar-store';
+import { useViewStore } from '@/stores/view-store';
+
+// These libraries ship Jest builds of their native halves. The app's own services are handed in.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+setUpTests();
+
+// Hermes lacks these, so no test may pass by using Node's.
+for (const name of [
+  'DisplayNames',
+  'PluralRules',
+  'Segmenter',
+  'RelativeTimeFormat',
+  'ListFormat',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'formatRange');
+
+fastCheck.configureGlobal({ seed: 20270110 });
+configure({ asyncUtilTimeout: 10_000 });
+
+// Cache expiry timers would keep the process alive after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => {
+  useSelectionStore.setState(useSelectionStore.getInitialState());
+  useSnackbarStore.setState(useSnackbarStore.getInitialState());
+  useViewStore.setState(useViewStore.getInitialState());
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
+});

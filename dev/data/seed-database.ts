@@ -1,0 +1,47 @@
+
+import { runBatch, splitIntoChunks, type Statement } from '@/lib/database/batch';
+import { openDatabase, type Database } from '@/lib/database/database';
+import * as schema from '@/lib/database/schema';
+import { buildSettingsStatements, readSettings } from '@/lib/database/settings-repository';
+import type { ExecuteSql } from '@/lib/database/sql-connection';
+import type { IsoDate } from '@/types/dates';
+import { getYear } from '@/utils/dates/iso-date';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { isFreshInstall, type Scenario } from '../scenarios';
+import { createDemoRecords } from './demo-records';
+import { createLargeRecords } from './large-records';
+import type { SampleRecords } from './records';
+
+/** Stores `records` for a user who is past the permission gate. */
+export async function insertRecords(
+  database: Database,
+  records: Partial<SampleRecords>,
+): Promise<void> {
+  const buildInserts = (table: SQLiteTable, rows: readonly object[] = []): Statement[] =>
+    splitIntoChunks(rows).map((chunk) => database.insert(table).values(chunk));
+
+  await runBatch(database, [
+    ...buildInserts(schema.markerTypes, records.markerTypes),
+    ...buildInserts(schema.dayMarks, records.dayMarks),
+    ...buildInserts(schema.dayNotes, records.dayNotes),
+    ...buildInserts(schema.holidayCountries, records.holidayCountries),
+    ...buildInserts(schema.customHolidays, records.customHolidays),
+    ...buildInserts(schema.birthdays, records.birthdays),
+    ...buildSettingsStatements(database, { hasPassedPermissionGate: true }),
+  ]);
+}
+
+/** Fills a scenario's database the first time that it opens. */
+export async function seedDatabase(
+  executeSql: ExecuteSql,
+  scenario: Scenario,
+  today: IsoDate,
+): Promise<void> {
+  if (isFreshInstall(scenario)) return;
+  const database = await openDatabase(executeSql);
+  if ((await readSettings(database)).hasPassedPermissionGate) return;
+
+  const createRecords = scenario === 'large-dataset' ? createLargeRecords : createDemoRecords;
+  await insertRecords(database, createRecords(getYear(today)));
+}

@@ -1,0 +1,5 @@
+import type { FileExchange } from '@/services/files/file-exchange';
+
+export function createBrowserFileExchange(): FileExchange {
+  return {};
+}

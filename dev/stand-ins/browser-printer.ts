@@ -1,0 +1,5 @@
+import type { Printer } from '@/services/printing/printer';
+
+export function createBrowserPrinter(): Printer {
+  return {};
+}

@@ -23,7 +23,15 @@ def test_returns_304_for_the_current_etag(client, path):
 
     response = client.get(path, headers={"If-None-Match": etag})
 
-    assert (response.status_code, response.headers["ETag"]) == (304, etag)
+    assert (response.status_code, response.headers["ETag"], response.data) == (304, etag, b"")
+
+
+def test_accepts_an_etag_that_a_compressing_proxy_has_weakened(client):
+    etag = client.get(HOLIDAYS_PATH).headers["ETag"]
+
+    response = client.get(HOLIDAYS_PATH, headers={"If-None-Match": f"W/{etag}"})
+
+    assert response.status_code == 304
 
 
 def test_changes_the_etag_after_a_correction(client, run_corrections):

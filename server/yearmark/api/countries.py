@@ -58,6 +58,7 @@ def add_etag(response: Response) -> Response:
     # flask-smorest's own ETag decorator omits ETag and Cache-Control from a 304.
     if response.status_code == HTTPStatus.OK:
         response.add_etag()
-        if request.if_none_match:
-            response.make_conditional(request)
+        etag, _ = response.get_etag()
+        if etag and request.if_none_match.contains_weak(etag):
+            response.status_code = HTTPStatus.NOT_MODIFIED
     return response

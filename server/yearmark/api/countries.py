@@ -30,6 +30,7 @@ blueprint = Blueprint("countries", __name__, url_prefix="/api/v1/countries")
 @blueprint.arguments(LanguageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, CountryListSchema)
 @blueprint.alt_response(304, description="If-None-Match contains the current ETag.")
+@blueprint.alt_response(422, schema=ErrorSchema, description="A parameter is invalid.")
 def get_countries(language: str) -> tuple[dict[str, object], dict[str, str]]:
     """List the supported countries and their regions, sorted by name."""
     countries = list_countries(resolve_language(language))
@@ -42,6 +43,7 @@ def get_countries(language: str) -> tuple[dict[str, object], dict[str, str]]:
 @blueprint.response(200, HolidayListSchema)
 @blueprint.alt_response(304, description="If-None-Match contains the current ETag.")
 @blueprint.alt_response(404, schema=ErrorSchema, description="The country is unknown.")
+@blueprint.alt_response(422, schema=ErrorSchema, description="A parameter is invalid.")
 @blueprint.alt_response(503, schema=ErrorSchema, description="The database is unavailable.")
 def get_holidays(
     alpha2: str, year: int, language: str, region: str | None = None

@@ -19,3 +19,8 @@ export interface BirthdayOccurrence {
   /** Null when the birth year is unknown. */
   readonly age: number | null;
 }
+
+/** The fields that the user enters. */
+export type BirthdayDetails = Omit<Birthday, 'id' | 'notificationId'>;
+
+export type BirthDate = Pick<Birthday, 'month' | 'day' | 'birthYear'>;

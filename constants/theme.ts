@@ -25,7 +25,10 @@ export const LIGHT_COLORS = {
   onMarker: '#11181C',
   /** Day numbers, which keep 4.5:1 contrast on the strongest heat tint. */
   gridText: '#3F474C',
-  gridHoliday: '#9E1219',
+  gridHoliday: '#A8141C',
+  holidayOnMarker: '#700A10',
+  halfDay: '#FFFFFF',
+  selection: '#0A74971F',
 };
 
 export const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -54,6 +57,9 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   onMarker: '#11181C',
   gridText: '#D0D4D7',
   gridHoliday: '#FFC2C4',
+  holidayOnMarker: '#700A10',
+  halfDay: '#FFFFFF',
+  selection: '#4DB8D926',
 };
 
 export const HEAT_COLORS = [

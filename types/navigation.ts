@@ -35,7 +35,8 @@ export type RootStackParams = {
   RepeatForm: { range: DateRange };
   EventForm: { date: IsoDate; hour?: number };
   EventDetails: { event: DeviceEvent };
-  CountryPicker: undefined;
+  /** Changes the region of `holidayCountryId`, or adds a country. */
+  CountryPicker: { holidayCountryId?: string };
   CustomHolidayForm: { customHolidayId?: string };
   BirthdayForm: { birthdayId?: string };
   ContactImport: undefined;

@@ -1,6 +1,8 @@
 import { MONTHS, WEEKDAYS } from '@/constants/dates';
 import type { DateRange, IsoDate, Weekday } from '@/types/dates';
 
+import { memoize } from '../collections/memoize';
+
 import { addDays, formatIsoDate, getYear, toUtcMidnight } from './iso-date';
 
 const DATE_STYLES = {
@@ -32,6 +34,8 @@ export interface DateFormatter {
   readonly formatTime: (time: number) => string;
   readonly formatHour: (hour: number) => string;
   readonly getMonthName: (month: number, width: NameWidth) => string;
+  /** Three or four letters without a period, to head a grid column. */
+  readonly getMonthHeading: (month: number) => string;
   readonly getWeekdayName: (weekday: Weekday, width: NameWidth) => string;
   readonly uses24HourClock: boolean;
 }
@@ -39,15 +43,6 @@ export interface DateFormatter {
 const SAMPLE_SUNDAY = '2023-01-01';
 
 /** Creating an `Intl.DateTimeFormat` is slow on Hermes, so each one is made on first use. */
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? compute(key);
-    values.set(key, value);
-    return value;
-  };
-}
-
 export function createDateFormatter(
   locale: string,
   clockPreference: boolean | null,
@@ -124,6 +119,7 @@ export function createDateFormatter(
     formatTime,
     formatHour: (hour) => getTimeFormat(uses24HourClock).format(Date.UTC(2023, 0, 1, hour)),
     getMonthName: (month, width) => getMonthNames(width)[month - 1] ?? '',
+    getMonthHeading: (month) => getMonthNames('short')[month - 1]?.replace('.', '') ?? '',
     getWeekdayName: (weekday, width) => getWeekdayNames(width)[weekday] ?? '',
   };
 }

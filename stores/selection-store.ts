@@ -27,6 +27,12 @@ export function dragSelection(anchorDate: IsoDate, dragDate: IsoDate): void {
   useSelectionStore.setState({ selection: createRange(anchorDate, dragDate), dragDate });
 }
 
+export function toggleDaySelection(date: IsoDate): void {
+  const { selection } = useSelectionStore.getState();
+  if (selection?.start === date && selection.end === date) clearSelection();
+  else selectRange(createRange(date));
+}
+
 export function clearSelection(): void {
   useSelectionStore.setState({ selection: null, dragDate: null });
 }

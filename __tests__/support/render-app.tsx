@@ -13,6 +13,9 @@ import type { Settings } from '@/types/settings';
 import { createTestDatabase } from './test-database';
 import { createStandInOptions, createTestServices } from './test-services';
 
+/** Gives cells of 30 × 20. */
+export const GRID_PANE = { width: 360, height: 620 };
+
 interface RenderOptions {
   /** Chooses how the stand-ins behave. The database holds only `records`. */
   scenario?: Scenario;
@@ -37,6 +40,12 @@ export async function renderApp(options: RenderOptions = {}) {
 
   render(<App services={services} />);
   await screen.findAllByRole('button');
+  // Nothing lays views out under Jest, and the grid waits for its pane's size.
+  const yearPane = screen.queryByTestId('year-pane');
+  if (yearPane) {
+    fireEvent(yearPane, 'layout', { nativeEvent: { layout: GRID_PANE } });
+    await screen.findByTestId('year-grid');
+  }
   return { database, services, failOn };
 }
 

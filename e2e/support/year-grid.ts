@@ -33,7 +33,7 @@ export async function openQuickLook(page: Page, monthDay: string) {
 
 /** Selects any range, in any year, through the selection bar's pickers. */
 export async function pickRange(page: Page, start: string, end: string) {
-  await tapButton(page, /Choose dates$/);
+  await page.getByTestId('selection-title').tap();
   await pickDateTime(page, 'Start', start);
   await pickDateTime(page, 'End', end);
   await tapButton(page, 'Done');

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { DateButton } from '@/components/ui/DateButton';
+import { Dialog, dialogStyles } from '@/components/ui/Dialog';
+import { DialogActions } from '@/components/ui/DialogActions';
+import { ListRow } from '@/components/ui/ListRow';
+import { useVisibleYear } from '@/hooks/use-visible-dates';
+import { selectRange } from '@/stores/selection-store';
+import { showYear } from '@/stores/view-store';
+import type { DateRange } from '@/types/dates';
+import { countDays, getYearRange, intersectRanges } from '@/utils/dates/date-range';
+import { getYear } from '@/utils/dates/iso-date';
+
+interface RangeDialogProps {
+  readonly initialRange: DateRange;
+  readonly onClose: () => void;
+}
+
+/** Selects a range without dragging, which is also how one crosses New Year. */
+export function RangeDialog({ initialRange, onClose }: RangeDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const visibleYear = useVisibleYear();
+  const [range, setRange] = useState(initialRange);
+
+  function confirmRange(): void {
+    onClose();
+    selectRange(range);
+    if (!intersectRanges(range, getYearRange(visibleYear))) showYear(getYear(range.start));
+  }
+
+  return (
+    <Dialog
+      title={t('year.chooseDates')}
+      onClose={onClose}
+      actions={<DialogActions onCancel={onClose} onDone={confirmRange} />}
+    >
+      <ScrollView style={dialogStyles.rows}>
+        <ListRow
+          title={t('year.rangeStart')}
+          trailing={
+            <DateButton
+              title={t('year.rangeStart')}
+              value={range.start}
+              onChange={(start) => setRange({ start, end: start > range.end ? start : range.end })}
+            />
+          }
+        />
+        <ListRow
+          title={t('year.rangeEnd')}
+          subtitle={t('common.dayCount', { count: countDays(range) })}
+          trailing={
+            <DateButton
+              title={t('year.rangeEnd')}
+              value={range.end}
+              minimumDate={range.start}
+              onChange={(end) => setRange({ ...range, end })}
+            />
+          }
+        />
+      </ScrollView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatter } from '@/hooks/use-locale';
+import { useToday } from '@/hooks/use-today';
+import { selectRange, toggleDaySelection, useSelectionStore } from '@/stores/selection-store';
+import { openQuickLook } from '@/stores/view-store';
+import type { DayCell, GridGeometry, YearCells } from '@/types/year';
+import { containsDate, createRange } from '@/utils/dates/date-range';
+import { describeDayContents, describeDayMarks } from '@/utils/year/describe-day';
+
+interface AccessibleDayProps {
+  readonly cell: DayCell;
+  readonly height: number;
+}
+
+function AccessibleDay({ cell, height }: AccessibleDayProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const { date } = cell;
+  const today = useToday();
+  const isSelected = useSelectionStore(
+    ({ selection }) => selection !== null && containsDate(selection, date),
+  );
+  const label = [
+    formatDate(date, 'weekdayDayMonth'),
+    ...(date === today ? [t('common.today')] : []),
+    ...describeDayMarks(cell, t),
+    ...describeDayContents(cell, t),
+  ].join(', ');
+
+  function runAction(actionName: string): void {
+    if (actionName === 'activate') return toggleDaySelection(date);
+    selectRange(createRange(date));
+    openQuickLook(date);
+  }
+
+  // VoiceOver sends `onAccessibilityTap`; TalkBack sends the `activate` action.
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityActions={[
+        { name: 'activate' },
+        { name: 'quickLook', label: t('year.quickLook') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
+      onAccessibilityTap={() => runAction('activate')}
+      style={{ height }}
+    />
+  );
+}
+
+interface AccessibleDaysProps {
+  readonly cells: YearCells;
+  readonly geometry: GridGeometry;
+}
+
+/** An empty view per day, mounted only while a screen reader is on. */
+export const AccessibleDays = memo(function AccessibleDays({
+  cells,
+  geometry,
+}: AccessibleDaysProps): ReactElement {
+  const { getMonthName } = useDateFormatter();
+  return (
+    <View style={styles.months}>
+      {cells.map((monthCells, column) => (
+        // An uncollapsed group makes the reader go down a month rather than across the rows.
+        <View
+          key={column}
+          role="group"
+          aria-label={getMonthName(column + 1, 'long')}
+          collapsable={false}
+          style={{ width: geometry.columnWidth }}
+        >
+          {monthCells.map((cell) => (
+            <AccessibleDay key={cell.row} cell={cell} height={geometry.rowHeight} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  months: { position: 'absolute', inset: 0, flexDirection: 'row' },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { useSelectionStore } from '@/stores/selection-store';
+import type { GridGeometry } from '@/types/year';
+import { computeRangeFrames } from '@/utils/year/hit-test';
+
+interface SelectionOverlayProps {
+  readonly year: number;
+  readonly geometry: GridGeometry;
+}
+
+export function SelectionOverlay({ year, geometry }: SelectionOverlayProps): ReactElement[] | null {
+  const { colors } = useTheme();
+  const selection = useSelectionStore((state) => state.selection);
+  if (!selection) return null;
+
+  const paint = { borderColor: colors.accent, backgroundColor: colors.selection };
+  return computeRangeFrames(selection, year, geometry).map((frame, index) => (
+    <View key={index} testID="selection" style={[styles.ring, frame, paint]} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderRadius: RADII.marker + 1,
+    pointerEvents: 'none',
+  },
+});

@@ -2,7 +2,9 @@ import type { Birthday, BirthdayOccurrence } from '@/types/birthdays';
 import type { DateRange, IsoDate } from '@/types/dates';
 
 import { listYears } from '../dates/date-range';
-import { getAnniversary, getMonthLength, getYear, parseIsoDate } from '../dates/iso-date';
+import { addDays, getAnniversary, getMonthLength, getYear, parseIsoDate } from '../dates/iso-date';
+
+const HALF_YEAR_DAYS = 182;
 
 function createOccurrence(birthday: Birthday, year: number): BirthdayOccurrence {
   const { month, day, birthYear } = birthday;
@@ -53,4 +55,9 @@ export function listUpcomingOccurrences(
   return birthdays
     .map((birthday) => getNextOccurrence(birthday, today))
     .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+}
+
+/** The occurrence within half a year of `date`, before or after it. */
+export function getNearestOccurrence(birthday: Birthday, date: IsoDate): BirthdayOccurrence {
+  return getNextOccurrence(birthday, addDays(date, -HALF_YEAR_DAYS));
 }

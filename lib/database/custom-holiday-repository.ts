@@ -14,6 +14,11 @@ export async function findCustomHoliday(
   return holiday ?? null;
 }
 
+export async function hasCustomHolidays(database: Database): Promise<boolean> {
+  const rows = await database.select({ id: customHolidays.id }).from(customHolidays).limit(1);
+  return rows.length > 0;
+}
+
 /** The holidays dated in `range`, and the yearly ones that start before it. */
 export async function listCustomHolidays(
   database: Database,

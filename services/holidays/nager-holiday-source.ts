@@ -24,6 +24,14 @@ const recordSchema = z.object({
 
 type NagerRecord = z.infer<typeof recordSchema>;
 
+/** `iso-3166` puts these on one level with the 200 councils that they contain. */
+const UNITED_KINGDOM_CODES = ['GB-ENG', 'GB-NIR', 'GB-SCT', 'GB-WLS'];
+
+function listTopLevelCodes(alpha2: string): string[] {
+  if (alpha2 === 'GB') return UNITED_KINGDOM_CODES;
+  return iso31662.filter(({ parent }) => parent === alpha2).map(({ code }) => code);
+}
+
 /** `code` and its parents, such as `ES-B` and `ES-CT`. */
 function listEnclosingCodes(code: string): string[] {
   const parent = iso31662.find((subdivision) => subdivision.code === code)?.parent;
@@ -35,7 +43,7 @@ function filterByRegion(
   alpha2: string,
   region: string | null,
 ): NagerRecord[] {
-  const topLevelCodes = iso31662.filter(({ parent }) => parent === alpha2).map(({ code }) => code);
+  const topLevelCodes = listTopLevelCodes(alpha2);
   const regionCodes = region === null ? [] : listEnclosingCodes(`${alpha2}-${region}`);
   return records.filter(({ nationalHoliday, subdivisionCodes }) => {
     const isListed = (code: string): boolean => subdivisionCodes?.includes(code) ?? false;
@@ -78,10 +86,11 @@ export function createNagerHolidaySource(
     async listRegions({ countryCode, year }) {
       const alpha2 = toAlpha2(countryCode);
       const records = await fetchPublicRecords(alpha2, year);
-      const listedCodes = new Set(records.flatMap((record) => record.subdivisionCodes ?? []));
-      if (listedCodes.size === 0) return [];
+      const listedCodes = records.flatMap((record) => record.subdivisionCodes ?? []);
+      if (listedCodes.length === 0) return [];
+      const codes = new Set([...listTopLevelCodes(alpha2), ...listedCodes]);
       return iso31662
-        .filter(({ code, parent }) => parent === alpha2 || listedCodes.has(code))
+        .filter(({ code }) => codes.has(code))
         .map(({ code, name }) => ({ code: code.slice(`${alpha2}-`.length), name }));
     },
 

@@ -1,8 +1,8 @@
 const REQUEST_TIMEOUT_MILLISECONDS = 8000;
 
 /**
- * Limits the whole of `sendRequest`, the reading of the body included. The race is needed because
- * a native fetch may leave a body read pending after its signal aborts.
+ * Limits the whole of `sendRequest`, the reading of the body included. The race keeps the limit
+ * even where aborting the signal does not reject a pending body read.
  */
 export async function runWithTimeout<Result>(
   sendRequest: (signal: AbortSignal) => Promise<Result>,

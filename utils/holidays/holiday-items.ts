@@ -10,7 +10,7 @@ import type {
 } from '@/types/holidays';
 
 import { containsDate, listYears } from '../dates/date-range';
-import { getAnniversary, parseIsoDate } from '../dates/iso-date';
+import { getAnniversary, getYear, parseIsoDate } from '../dates/iso-date';
 
 interface HolidayRecords {
   readonly countries: readonly HolidayCountry[];
@@ -57,11 +57,14 @@ function buildPublicItems(records: HolidayRecords): PublicHolidayItem[] {
   return [...items.values()];
 }
 
+export function occursInYear({ date, repeatsYearly }: CustomHoliday, year: number): boolean {
+  return repeatsYearly ? year >= getYear(date) : year === getYear(date);
+}
+
 function listOccurrenceDates(holiday: CustomHoliday, range: DateRange): IsoDate[] {
-  if (!holiday.repeatsYearly) return [holiday.date];
-  const { year: firstYear, month, day } = parseIsoDate(holiday.date);
+  const { month, day } = parseIsoDate(holiday.date);
   return listYears(range)
-    .filter((year) => year >= firstYear)
+    .filter((year) => occursInYear(holiday, year))
     .map((year) => getAnniversary(year, month, day));
 }
 

@@ -1,9 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShareRanges } from '@/hooks/export/use-share-ranges';
 import type { MarkerType } from '@/types/markers';
 
-/** An `IconButton` for the marker detail screen's header: shares the year's ranges as .ics. */
-export function ShareRangesButton(_props: {
+import { IconButton } from '../ui/IconButton';
+
+interface ShareRangesButtonProps {
   readonly marker: MarkerType;
   readonly year: number;
-}): null {
-  return null;
+}
+
+/** Shares the ranges of `marker` in `year` as an .ics file. */
+export function ShareRangesButton({ marker, year }: ShareRangesButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { shareRanges, isSharing } = useShareRanges(marker, year);
+  return (
+    <IconButton
+      icon="export-variant"
+      label={t('print.ics.share')}
+      disabled={isSharing}
+      onPress={() => shareRanges()}
+    />
+  );
 }

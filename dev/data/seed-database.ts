@@ -1,12 +1,10 @@
-
-import { runBatch, splitIntoChunks, type Statement } from '@/lib/database/batch';
+import { buildInsertStatements } from '@/lib/database/backup-repository';
+import { runBatch } from '@/lib/database/batch';
 import { openDatabase, type Database } from '@/lib/database/database';
-import * as schema from '@/lib/database/schema';
 import { buildSettingsStatements, readSettings } from '@/lib/database/settings-repository';
 import type { ExecuteSql } from '@/lib/database/sql-connection';
 import type { IsoDate } from '@/types/dates';
 import { getYear } from '@/utils/dates/iso-date';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { isFreshInstall, type Scenario } from '../scenarios';
 import { createDemoRecords } from './demo-records';
@@ -18,16 +16,8 @@ export async function insertRecords(
   database: Database,
   records: Partial<SampleRecords>,
 ): Promise<void> {
-  const buildInserts = (table: SQLiteTable, rows: readonly object[] = []): Statement[] =>
-    splitIntoChunks(rows).map((chunk) => database.insert(table).values(chunk));
-
   await runBatch(database, [
-    ...buildInserts(schema.markerTypes, records.markerTypes),
-    ...buildInserts(schema.dayMarks, records.dayMarks),
-    ...buildInserts(schema.dayNotes, records.dayNotes),
-    ...buildInserts(schema.holidayCountries, records.holidayCountries),
-    ...buildInserts(schema.customHolidays, records.customHolidays),
-    ...buildInserts(schema.birthdays, records.birthdays),
+    ...buildInsertStatements(database, records),
     ...buildSettingsStatements(database, { hasPassedPermissionGate: true }),
   ]);
 }

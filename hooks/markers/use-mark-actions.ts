@@ -5,7 +5,7 @@ import { applyMarkChange, listMarks } from '@/lib/database/mark-repository';
 import { showSnackbar } from '@/stores/snackbar-store';
 import type { DateRange, IsoDate } from '@/types/dates';
 import type { DayMark, MarkChange, MarkerType } from '@/types/markers';
-import { createRange } from '@/utils/dates/date-range';
+import { createRange, listDates } from '@/utils/dates/date-range';
 import {
   planAddition,
   planHalfDaySwitch,
@@ -30,6 +30,8 @@ interface MarkWrite {
 
 interface MarkActions {
   readonly toggleMarker: (marker: MarkerType, range: DateRange) => void;
+  /** Never removes a mark. */
+  readonly markRange: (marker: MarkerType, range: DateRange) => void;
   /** A null `marker` removes every marker. */
   readonly removeMarker: (marker: MarkerType | null, range: DateRange) => void;
   readonly switchHalfDay: (marker: MarkerType, date: IsoDate) => void;
@@ -73,6 +75,13 @@ export function useMarkActions(calendarRange: DateRange): MarkActions {
         range,
         marker,
         planChange: (marks) => planToggle(marks, marker.id, range, createId),
+        describeChange: (change) => describeMarking(marker, change),
+      }),
+    markRange: (marker, range) =>
+      mutate({
+        range,
+        marker,
+        planChange: (marks) => planAddition(marks, marker.id, listDates(range), createId),
         describeChange: (change) => describeMarking(marker, change),
       }),
     removeMarker: (marker, range) =>

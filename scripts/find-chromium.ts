@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    searchPath
+      .split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
+  return executablePath;
+}

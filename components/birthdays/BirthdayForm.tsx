@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/use-today';
 import type { Birthday } from '@/types/birthdays';
 import { createBirthdayFormSchema, toBirthdayFormValues } from '@/utils/birthdays/birthday-form';
 import { getNextOccurrence } from '@/utils/birthdays/birthday-occurrences';
+import { isLeapDayInCommonYear } from '@/utils/birthdays/birthday-schema';
 import { getNextFiring } from '@/utils/birthdays/reminder-firing';
 
 import { BirthDateFields } from './BirthDateFields';
@@ -42,8 +43,22 @@ export function BirthdayForm({ birthday }: { readonly birthday?: Birthday }): Re
   // The footers depend on the date and the reminder alone, so any valid name will do.
   const details = schema.safeParse({ ...useWatch({ control }), name: '-' }).data;
   const draft = details && { ...details, id: '', notificationId: null };
-  const occurrence = draft && getNextOccurrence(draft, today);
-  const firing = draft && getNextFiring(draft, getCurrentTime());
+
+  function describeDate(entry: Birthday): string {
+    const { date, age } = getNextOccurrence(entry, today);
+    const values = { age, date: formatDate(date, 'full'), year: entry.birthYear };
+    if (isLeapDayInCommonYear(entry)) return t('birthdays.form.notLeapYear', values);
+    return t(age ? 'birthdays.form.nextAge' : 'birthdays.form.nextDate', values);
+  }
+
+  function describeReminder(entry: Birthday): string | undefined {
+    const firing = getNextFiring(entry, getCurrentTime());
+    if (!firing) return undefined;
+    return t('birthdays.form.nextReminder', {
+      date: formatDate(firing.date, 'dayMonthYear'),
+      time: formatTime(firing.time),
+    });
+  }
 
   return (
     <FormScreen
@@ -68,27 +83,11 @@ export function BirthdayForm({ birthday }: { readonly birthday?: Birthday }): Re
           autoCapitalize="words"
         />
       </Section>
-      <BirthDateFields
-        form={form}
-        footer={
-          occurrence &&
-          t(occurrence.age ? 'birthdays.form.nextAge' : 'birthdays.form.nextDate', {
-            age: occurrence.age,
-            date: formatDate(occurrence.date, 'full'),
-          })
-        }
-      />
+      <BirthDateFields form={form} footer={draft && describeDate(draft)} />
       <ReminderField
         value={reminder}
         onChange={setReminder}
-        footer={
-          firing
-            ? t('birthdays.form.nextReminder', {
-                date: formatDate(firing.date, 'dayMonthYear'),
-                time: formatTime(firing.time),
-              })
-            : undefined
-        }
+        footer={draft && describeReminder(draft)}
       />
     </FormScreen>
   );

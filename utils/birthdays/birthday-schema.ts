@@ -14,6 +14,10 @@ import { toTranslationKey } from '../locale/translation-key';
 
 const INVALID_DAY = toTranslationKey('birthdays.errors.invalidDay');
 const INVALID_YEAR = toTranslationKey('birthdays.errors.invalidYear');
+const DAY_NOT_IN_MONTH = {
+  path: ['day'],
+  message: toTranslationKey('birthdays.errors.dayNotInMonth'),
+};
 
 const fields = {
   name: z
@@ -27,20 +31,19 @@ const fields = {
   reminder: z.enum(BIRTHDAY_REMINDERS),
 };
 
-function checkDateExists({ month, day, birthYear }: BirthDate, context: z.RefinementCtx): void {
-  if (day > getMonthLength(SAMPLE_LEAP_YEAR, month)) {
-    const message = toTranslationKey('birthdays.errors.dayNotInMonth');
-    context.addIssue({ code: 'custom', path: ['day'], message });
-  } else if (birthYear !== null && day > getMonthLength(birthYear, month)) {
-    const message = toTranslationKey('birthdays.errors.notLeapYear');
-    context.addIssue({ code: 'custom', path: ['birthYear'], message });
-  }
+function isDayInMonth({ month, day }: BirthDate): boolean {
+  return day <= getMonthLength(SAMPLE_LEAP_YEAR, month);
+}
+
+/** True for 29 February of a common year, which is accepted: the year only determines the age. */
+export function isLeapDayInCommonYear({ month, day, birthYear }: BirthDate): boolean {
+  return month === 2 && day === 29 && birthYear !== null && getMonthLength(birthYear, 2) < day;
 }
 
 /** A stored birthday without `notificationId`, which holds on one device only. */
 export const birthdayRecordSchema = z
   .object({ id: z.string().min(1), ...fields })
-  .superRefine(checkDateExists);
+  .refine(isDayInMonth, DAY_NOT_IN_MONTH);
 
 /** A birthday being entered, which also must not lie after `today`. */
 export function createBirthdayDetailsSchema(
@@ -48,7 +51,7 @@ export function createBirthdayDetailsSchema(
 ): z.ZodType<BirthdayDetails, BirthdayDetails> {
   return z
     .object(fields)
-    .superRefine(checkDateExists)
+    .refine(isDayInMonth, DAY_NOT_IN_MONTH)
     .refine(
       ({ month, day, birthYear }) =>
         birthYear === null || formatIsoDate(birthYear, month, day) <= today,

@@ -3,7 +3,7 @@ import type { Birthday, BirthdayDetails } from '@/types/birthdays';
 import type { ContactBirthday, ImportCandidate } from '@/types/contacts';
 import type { IsoDate } from '@/types/dates';
 
-import { createBirthdayDetailsSchema } from './birthday-schema';
+import { createBirthdayDetailsSchema, isLeapDayInCommonYear } from './birthday-schema';
 
 interface ImportCandidates {
   readonly candidates: readonly ImportCandidate[];
@@ -40,7 +40,9 @@ export function listImportCandidates(
   // Address books store an unknown year as 1604, 0 or 9999, so a rejected year is dropped.
   function parseContact({ name, date }: ContactBirthday): BirthdayDetails | undefined {
     const details = { ...date, name: truncateName(name ?? ''), reminder: 'none' };
-    return schema.safeParse(details).data ?? schema.safeParse({ ...details, birthYear: null }).data;
+    const parsed = schema.safeParse(details).data;
+    if (parsed && !isLeapDayInCommonYear(parsed)) return parsed;
+    return schema.safeParse({ ...details, birthYear: null }).data;
   }
 
   const validContacts = contacts.flatMap((contact) => parseContact(contact) ?? []);

@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, findChromium, PREVIEW_PORT } from './e2e/support/environment';
+import { API_PORT, PREVIEW_PORT } from './e2e/support/environment';
+import { findChromium } from './scripts/find-chromium';
 
 // Outside CI, servers that already listen on these ports are used as they are.
 const reuseExistingServer = !process.env.CI;

@@ -25,7 +25,7 @@ export const LIGHT_COLORS = {
   onMarker: '#11181C',
   /** Day numbers, which keep 4.5:1 contrast on the strongest heat tint. */
   gridText: '#3F474C',
-  gridHoliday: '#A8141C',
+  holidayOnHeat: '#930F16',
   holidayOnMarker: '#700A10',
   halfDay: '#FFFFFF',
   selection: '#0A74971F',
@@ -56,7 +56,7 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   shadow: '#00000080',
   onMarker: '#11181C',
   gridText: '#D0D4D7',
-  gridHoliday: '#FFC2C4',
+  holidayOnHeat: '#FFC2C4',
   holidayOnMarker: '#700A10',
   halfDay: '#FFFFFF',
   selection: '#4DB8D926',

@@ -16,7 +16,8 @@ export function GridLabels({ columns, geometry, colors }: GridLabelsProps): Reac
   const { columnWidth, lineHeight } = geometry;
   const toneStyles: Record<Exclude<LabelTone, 'plain'>, TextStyle> = {
     today: { color: colors.text, fontFamily: FONTS.bold },
-    holiday: { color: colors.gridHoliday, fontFamily: FONTS.bold },
+    holiday: { color: colors.danger, fontFamily: FONTS.bold },
+    holidayOnHeat: { color: colors.holidayOnHeat, fontFamily: FONTS.bold },
     onFill: { color: colors.onMarker, fontFamily: FONTS.semibold },
     holidayOnFill: { color: colors.holidayOnMarker, fontFamily: FONTS.bold },
   };

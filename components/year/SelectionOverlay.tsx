@@ -7,6 +7,9 @@ import { useSelectionStore } from '@/stores/selection-store';
 import type { GridGeometry } from '@/types/year';
 import { computeRangeFrames } from '@/utils/year/hit-test';
 
+/** Keeps the ring off the cell's corner fold and dots. */
+const RING_OUTSET = 1;
+
 interface SelectionOverlayProps {
   readonly year: number;
   readonly geometry: GridGeometry;
@@ -18,7 +21,7 @@ export function SelectionOverlay({ year, geometry }: SelectionOverlayProps): Rea
   if (!selection) return null;
 
   const paint = { borderColor: colors.accent, backgroundColor: colors.selection };
-  return computeRangeFrames(selection, year, geometry).map((frame, index) => (
+  return computeRangeFrames(selection, year, geometry, RING_OUTSET).map((frame, index) => (
     <View key={index} testID="selection" style={[styles.ring, frame, paint]} />
   ));
 }

@@ -97,8 +97,9 @@ export function createDateFormatter(
 
     const startText = formatDate(start, monthStyle);
     const isSameMonth = start.slice(0, 7) === end.slice(0, 7);
-    const isDayFirst = /^\d/.test(startText);
-    if (isSameMonth && isDayFirst) return `${formatDate(start, 'day')} – ${endText}`;
+    // The match keeps an ordinal's period, as in the German "20. September".
+    const leadingDay = /^\d+\.?/.exec(startText)?.[0];
+    if (isSameMonth && leadingDay) return `${leadingDay} – ${endText}`;
     if (isSameMonth && endStyle === monthStyle) return `${startText} – ${formatDate(end, 'day')}`;
     return `${startText} – ${endText}`;
   }

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@/constants/dates';
 import type { DateRange, IsoDate, Weekday } from '@/types/dates';
 
 import { getYearRange } from './date-range';
@@ -18,4 +19,8 @@ export function getWeekNumber(date: IsoDate, weekStart: Weekday): number {
 
 export function isWeekend(date: IsoDate, weekendDays: readonly Weekday[]): boolean {
   return weekendDays.includes(getWeekday(date));
+}
+
+export function listWeekdays(weekStart: Weekday): Weekday[] {
+  return [...WEEKDAYS.slice(weekStart), ...WEEKDAYS.slice(0, weekStart)];
 }

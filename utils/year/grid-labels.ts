@@ -1,7 +1,8 @@
 import type { IsoDate } from '@/types/dates';
 import type { DayCell, GridGeometry, YearCells } from '@/types/year';
 
-export type LabelTone = 'plain' | 'today' | 'holiday' | 'onFill' | 'holidayOnFill';
+export type LabelTone =
+  'plain' | 'today' | 'holiday' | 'holidayOnHeat' | 'onFill' | 'holidayOnFill';
 
 interface LabelSpan {
   readonly tone: LabelTone;
@@ -60,8 +61,9 @@ export function buildLabelColumns(
   const smallFontSize = Math.min(fontSize * 0.62, columnWidth * 0.2);
 
   function getDayTone(cell: DayCell): LabelTone {
-    if (cell.holidays.length > 0) return cell.hasFill ? 'holidayOnFill' : 'holiday';
-    if (cell.hasFill) return 'onFill';
+    const isHoliday = cell.holidays.length > 0;
+    if (cell.hasFill) return isHoliday ? 'holidayOnFill' : 'onFill';
+    if (isHoliday) return cell.heatLevel > 0 ? 'holidayOnHeat' : 'holiday';
     return cell.date === today ? 'today' : 'plain';
   }
 

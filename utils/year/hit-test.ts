@@ -44,6 +44,7 @@ export function computeRangeFrames(
   range: DateRange,
   year: number,
   { columnWidth, rowHeight }: GridGeometry,
+  outset = 0,
 ): Frame[] {
   const visibleRange = intersectRanges(range, getYearRange(year));
   if (!visibleRange) return [];
@@ -55,10 +56,10 @@ export function computeRangeFrames(
     const firstDay = month === start.month ? start.day : 1;
     const lastDay = month === end.month ? end.day : getMonthLength(year, month);
     frames.push({
-      left: (month - 1) * columnWidth,
-      top: (firstDay - 1) * rowHeight,
-      width: columnWidth,
-      height: (lastDay - firstDay + 1) * rowHeight,
+      left: (month - 1) * columnWidth - outset,
+      top: (firstDay - 1) * rowHeight - outset,
+      width: columnWidth + 2 * outset,
+      height: (lastDay - firstDay + 1) * rowHeight + 2 * outset,
     });
   }
   return frames;

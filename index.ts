@@ -18,8 +18,10 @@ import { createDeviceScreenReader } from '@/services/screen-reader';
 import type { Services } from '@/services/services';
 import { connectToSqlite } from '@/services/sqlite';
 import { createDeviceSystemUi } from '@/services/system-ui';
+import { installWebCrypto } from '@/services/web-crypto';
 
 void preventAutoHideAsync();
+installWebCrypto();
 
 const services: Services = {
   connectToDatabase: () => connectToSqlite('yearmark.db'),

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '@/app/App';
@@ -50,11 +50,11 @@ export async function renderApp(options: RenderOptions = {}) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }
 
 export async function returnToForeground() {

@@ -1,5 +1,5 @@
-import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import * as fastCheck from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -31,6 +31,9 @@ Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'formatRange');
 
 fastCheck.configureGlobal({ seed: 20270110 });
 configure({ asyncUtilTimeout: 10_000 });
+
+// A query can settle between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Cache expiry timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({

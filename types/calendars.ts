@@ -3,9 +3,13 @@ import type { DateRange } from './dates';
 export interface DeviceCalendar {
   readonly id: string;
   readonly title: string;
+  /** `#RRGGBB`. */
   readonly color: string;
   readonly writable: boolean;
+  /** The account's name; empty when the system gives none. */
   readonly source: string;
+  /** The system's default calendar. Android has one per account. */
+  readonly isPrimary: boolean;
 }
 
 export interface DeviceEvent {
@@ -23,4 +27,14 @@ export interface DeviceEvent {
   readonly endTime: number;
   /** The local days that the event touches. */
   readonly dates: DateRange;
+}
+
+export type EventSchedule =
+  | { readonly allDay: true; readonly dates: DateRange }
+  | { readonly allDay: false; readonly startTime: number; readonly endTime: number };
+
+export interface EventDraft {
+  readonly calendarId: string;
+  readonly title: string;
+  readonly schedule: EventSchedule;
 }

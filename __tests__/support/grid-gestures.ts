@@ -16,7 +16,10 @@ async function fireGesture(testId: string, events: object[]) {
 
 function pressDay(testId: string, monthDay: string) {
   const states = [State.BEGAN, State.ACTIVE, State.END];
-  return fireGesture(testId, states.map((state) => ({ state, ...locateDay(monthDay) })));
+  return fireGesture(
+    testId,
+    states.map((state) => ({ state, ...locateDay(monthDay) })),
+  );
 }
 
 export const tapDay = (monthDay: string) => pressDay('grid-tap', monthDay);

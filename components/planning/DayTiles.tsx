@@ -9,7 +9,10 @@ import { parseIsoDate } from '@/utils/dates/iso-date';
 
 interface DayTile {
   readonly date: IsoDate;
-  readonly isMarked: boolean;
+  /** Filled: the action beside the tiles marks this day. */
+  readonly isToBeMarked: boolean;
+  /** Outlined: the day already has the marker. */
+  readonly isMarked?: boolean;
   readonly isHoliday?: boolean;
 }
 
@@ -18,8 +21,8 @@ interface DayTilesProps {
   readonly color: string;
 }
 
-function getTextColor({ isMarked, isHoliday }: DayTile): ColorToken {
-  if (isMarked) return 'onMarker';
+function getTextColor({ isToBeMarked, isHoliday }: DayTile): ColorToken {
+  if (isToBeMarked) return 'onMarker';
   return isHoliday ? 'danger' : 'secondaryText';
 }
 
@@ -31,7 +34,11 @@ export function DayTiles({ days, color }: DayTilesProps): ReactElement {
       {days.map((day) => (
         <View
           key={day.date}
-          style={[styles.tile, { backgroundColor: day.isMarked ? color : colors.control }]}
+          style={[
+            styles.tile,
+            { backgroundColor: day.isToBeMarked ? color : colors.control },
+            day.isMarked && { borderWidth: 2, borderColor: color },
+          ]}
         >
           <AppText
             variant="secondary"

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
+import type { IsoDate } from '@/types/dates';
 import type { Holiday } from '@/types/holidays';
 import type { LongBreak, MarkerType } from '@/types/markers';
 import { containsDate, countDays, listDates } from '@/utils/dates/date-range';
@@ -19,6 +20,7 @@ interface LongBreakCardProps {
   readonly longBreak: LongBreak;
   /** Those within the break. */
   readonly holidays: readonly Holiday[];
+  readonly markedDates: ReadonlySet<IsoDate>;
   readonly onMark: () => void;
 }
 
@@ -26,6 +28,7 @@ export function LongBreakCard({
   marker,
   longBreak: { breakRange, spentRange },
   holidays,
+  markedDates,
   onMark,
 }: LongBreakCardProps): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +52,8 @@ export function LongBreakCard({
         color={marker.color}
         days={listDates(breakRange).map((date) => ({
           date,
-          isMarked: containsDate(spentRange, date),
+          isToBeMarked: containsDate(spentRange, date),
+          isMarked: markedDates.has(date),
           isHoliday: holidays.some((holiday) => holiday.date === date),
         }))}
       />

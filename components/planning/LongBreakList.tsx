@@ -27,7 +27,7 @@ export function LongBreakList({ marker, limit, year }: LongBreakListProps): Reac
   const { markRange } = useMarkActions(getLongBreakRange(year));
   if (!result) return <LoadingState />;
 
-  const { longBreaks, remainingDayCount, holidays } = result;
+  const { longBreaks, remainingDayCount, holidays, markedDates } = result;
   if (longBreaks.length === 0) {
     return <NoLongBreaksState marker={marker} year={year} remainingDayCount={remainingDayCount} />;
   }
@@ -40,6 +40,7 @@ export function LongBreakList({ marker, limit, year }: LongBreakListProps): Reac
           marker={marker}
           longBreak={item}
           holidays={holidays.filter(({ date }) => containsDate(item.breakRange, date))}
+          markedDates={markedDates}
           onMark={() => markRange(marker, item.spentRange)}
         />
       )}

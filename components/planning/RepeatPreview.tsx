@@ -12,7 +12,7 @@ import { addDays } from '@/utils/dates/iso-date';
 
 import { DayTiles } from './DayTiles';
 
-const PREVIEW_DAY_COUNT = 20;
+const PREVIEW_DAY_COUNT = 30;
 
 interface RepeatPreviewProps {
   readonly range: DateRange;
@@ -45,7 +45,7 @@ export function RepeatPreview({ range, dates, color }: RepeatPreviewProps): Reac
         color={color}
         days={listDates(previewRange).map((date) => ({
           date,
-          isMarked: firstDates.includes(date),
+          isToBeMarked: firstDates.includes(date),
         }))}
       />
     </Card>

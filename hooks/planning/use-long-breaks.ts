@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { listMarksOfMarker } from '@/lib/database/mark-repository';
+import type { IsoDate } from '@/types/dates';
 import type { Holiday } from '@/types/holidays';
 import type { LongBreak, YearlyLimit } from '@/types/markers';
 import { findLongBreaks, getLongBreakRange } from '@/utils/planning/long-breaks';
@@ -18,6 +19,7 @@ interface LongBreaks {
   readonly remainingDayCount: number;
   /** Covers every break. */
   readonly holidays: readonly Holiday[];
+  readonly markedDates: ReadonlySet<IsoDate>;
 }
 
 /** Undefined while loading. */
@@ -45,5 +47,6 @@ export function useLongBreaks(
     longBreaks: findLongBreaks(year, { calendar, markedDates, today, getRemainingDayCount }),
     remainingDayCount: getRemainingDayCount(year),
     holidays,
+    markedDates,
   };
 }

@@ -1,3 +1,12 @@
-export function WeekScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { WeekPane } from '@/components/week/WeekPane';
+
+export function WeekScreen(): ReactElement {
+  return (
+    <Screen background="background">
+      <WeekPane hasNotice />
+    </Screen>
+  );
 }

@@ -6,7 +6,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,6 +16,8 @@ import {
 import { useLocale } from '@/hooks/use-locale';
 import type { HolidayCountry } from '@/types/holidays';
 import { getCountryName } from '@/utils/holidays/countries';
+
+import { CountryFlag } from './CountryFlag';
 
 /** The name opens the country's actions; the switch beside it is a control of its own. */
 export function CountryRow({ country }: { readonly country: HolidayCountry }): ReactElement {
@@ -39,7 +40,7 @@ export function CountryRow({ country }: { readonly country: HolidayCountry }): R
           aria-label={t('holidays.editCountry', { country: fullName })}
           title={name}
           subtitle={regionName}
-          leading={<IconTile name="earth" />}
+          leading={<CountryFlag countryCode={country.countryCode} />}
           trailing={<Icon name="dots-horizontal" size={20} color="secondaryText" />}
           onPress={() => setIsDialogOpen(true)}
         />

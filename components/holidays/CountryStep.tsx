@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -11,6 +10,7 @@ import { useCountryOptions } from '@/hooks/holidays/use-location-options';
 import { useLocale } from '@/hooks/use-locale';
 import { toCountryCode } from '@/utils/holidays/countries';
 
+import { CountryFlag } from './CountryFlag';
 import { LocationList } from './LocationList';
 
 interface CountryStepProps {
@@ -33,15 +33,15 @@ export function CountryStep({ onChoose }: CountryStepProps): ReactElement {
         title={t('holidays.picker.allCountries')}
         searchLabel={t('holidays.picker.searchCountries')}
         addedCodes={addedCodes}
+        renderLeading={({ code }) => <CountryFlag countryCode={code} />}
         onChoose={({ code }) => onChoose(code)}
         defaultChoice={
           deviceCountry && (
             <Section title={t('holidays.picker.deviceRegion')}>
               <ListRow
-                hasChevron
                 title={deviceCountry.name}
                 value={addedCodes.has(deviceCountry.code) ? t('holidays.picker.added') : undefined}
-                leading={<IconTile name="map-marker-outline" />}
+                leading={<CountryFlag countryCode={deviceCountry.code} />}
                 onPress={() => onChoose(deviceCountry.code)}
               />
             </Section>

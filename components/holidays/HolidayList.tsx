@@ -63,6 +63,9 @@ export function HolidayList({ countries }: HolidayListProps): ReactElement {
       <View style={styles.notice}>
         <HolidayNotice year={year} />
       </View>
+      <View style={styles.stepper}>
+        <YearStepper />
+      </View>
       {status.kind === 'missing' && (
         <Button
           variant="tonal"
@@ -73,9 +76,6 @@ export function HolidayList({ countries }: HolidayListProps): ReactElement {
           style={styles.retry}
         />
       )}
-      <View style={styles.stepper}>
-        <YearStepper />
-      </View>
     </>
   );
 
@@ -115,8 +115,9 @@ export function HolidayList({ countries }: HolidayListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, paddingTop: SPACING.sm },
-  retry: { marginVertical: SPACING.sm },
+  // The reserved height keeps the stepper in position when a year has no notice.
+  notice: { minHeight: SPACING.xxl, justifyContent: 'flex-end', paddingHorizontal: 14 },
+  retry: { marginBottom: SPACING.md },
   stepper: { alignItems: 'center' },
   emptyYear: { padding: SPACING.xl, textAlign: 'center' },
 });

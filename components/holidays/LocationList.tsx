@@ -25,6 +25,7 @@ interface LocationListProps {
   /** Shown above the list, except during a search. */
   readonly defaultChoice: ReactNode;
   readonly addedCodes: ReadonlySet<string | null>;
+  readonly renderLeading?: (option: LocationOption) => ReactNode;
   readonly onChoose: (option: LocationOption) => void;
 }
 
@@ -35,6 +36,7 @@ export function LocationList({
   searchLabel,
   defaultChoice,
   addedCodes,
+  renderLeading,
   onChoose,
 }: LocationListProps): ReactElement {
   const { t } = useTranslation();
@@ -81,6 +83,7 @@ export function LocationList({
           <CardItem index={index} itemCount={matches.length}>
             <ListRow
               title={item.name}
+              leading={renderLeading?.(item)}
               value={addedCodes.has(item.code) ? t('holidays.picker.added') : undefined}
               onPress={() => {
                 Keyboard.dismiss();

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -11,6 +10,7 @@ import { useRegionOptions } from '@/hooks/holidays/use-location-options';
 import { useLocale } from '@/hooks/use-locale';
 import { getCountryName } from '@/utils/holidays/countries';
 
+import { CountryFlag } from './CountryFlag';
 import { LocationList } from './LocationList';
 
 interface RegionStepProps {
@@ -60,7 +60,7 @@ export function RegionStep({
             <ListRow
               title={t('holidays.picker.nationwideOnly')}
               value={addedCodes.has(null) ? t('holidays.picker.added') : undefined}
-              leading={<IconTile name="earth" />}
+              leading={<CountryFlag countryCode={countryCode} />}
               onPress={chooseNationwide}
             />
           </Section>

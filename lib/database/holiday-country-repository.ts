@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { HolidayCacheEntry, HolidayCountry } from '@/types/holidays';
 
@@ -6,12 +6,11 @@ import { runBatch, splitIntoChunks } from './batch';
 import type { Database } from './database';
 import { holidayCache, holidayCountries } from './schema';
 
-/** In the order of insertion. */
 export async function listHolidayCountries(database: Database): Promise<HolidayCountry[]> {
   return database
     .select()
     .from(holidayCountries)
-    .orderBy(sql`rowid`);
+    .orderBy(holidayCountries.countryCode, holidayCountries.regionName);
 }
 
 interface AddOptions {

@@ -24,12 +24,17 @@ const recordSchema = z.object({
 
 type NagerRecord = z.infer<typeof recordSchema>;
 
-/** `iso-3166` puts these on one level with the 200 councils that they contain. */
-const UNITED_KINGDOM_CODES = ['GB-ENG', 'GB-NIR', 'GB-SCT', 'GB-WLS'];
+/** `iso-3166` puts these on one level with the provinces or councils that they contain. */
+const TOP_LEVEL_CODES: Readonly<Record<string, readonly string[]>> = {
+  BE: ['BE-BRU', 'BE-VLG', 'BE-WAL'],
+  GB: ['GB-ENG', 'GB-NIR', 'GB-SCT', 'GB-WLS'],
+};
 
-function listTopLevelCodes(alpha2: string): string[] {
-  if (alpha2 === 'GB') return UNITED_KINGDOM_CODES;
-  return iso31662.filter(({ parent }) => parent === alpha2).map(({ code }) => code);
+function listTopLevelCodes(alpha2: string): readonly string[] {
+  return (
+    TOP_LEVEL_CODES[alpha2] ??
+    iso31662.filter(({ parent }) => parent === alpha2).map(({ code }) => code)
+  );
 }
 
 /** `code` and its parents, such as `ES-B` and `ES-CT`. */

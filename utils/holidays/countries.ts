@@ -37,3 +37,11 @@ export function getCountryName(countryCode: string, language: Language): string 
   const [name = countryCode, alias = name] = listCountryNames(countryCode, language);
   return FORMALLY_NAMED_CODES.has(countryCode) && alias.length < name.length ? alias : name;
 }
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export function getFlagEmoji(countryCode: string): string {
+  return toAlpha2(countryCode).replace(/[A-Z]/g, (letter) =>
+    String.fromCodePoint(REGIONAL_INDICATOR_OFFSET + letter.charCodeAt(0)),
+  );
+}

@@ -19,7 +19,9 @@ export function setUpHttpStub() {
     },
     setJsonResponse(body: unknown, status = 200) {
       respond = (response) =>
-        response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+        response
+          .writeHead(status, { 'Content-Type': 'application/json' })
+          .end(JSON.stringify(body));
     },
   };
 

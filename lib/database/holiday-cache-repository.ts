@@ -26,8 +26,7 @@ export async function listHolidayCacheEntries(
   return database
     .select()
     .from(holidayCache)
-    .where(between(holidayCache.year, getYear(range.start), getYear(range.end)))
-    .orderBy(holidayCache.holidayCountryId);
+    .where(between(holidayCache.year, getYear(range.start), getYear(range.end)));
 }
 
 /** The foreign key rejects `entry` when its country has been deleted. */

@@ -33,13 +33,13 @@ export function removeDuplicateHolidays<Item extends Holiday>(holidays: readonly
 }
 
 function buildPublicItems(records: HolidayRecords): PublicHolidayItem[] {
-  const countriesById = new Map(records.countries.map((country) => [country.id, country]));
   const hiddenKeys = new Set(records.hiddenHolidays.map(serializeKey));
   const items = new Map<string, PublicHolidayItem>();
 
-  for (const { holidayCountryId, holidays } of records.cacheEntries) {
-    const country = countriesById.get(holidayCountryId);
-    if (!country?.enabled) continue;
+  for (const country of records.countries.filter(({ enabled }) => enabled)) {
+    const holidays = records.cacheEntries
+      .filter(({ holidayCountryId }) => holidayCountryId === country.id)
+      .flatMap((entry) => entry.holidays);
     for (const { date, name, holidayKey } of holidays) {
       const dateAndName = getDateAndName({ date, name });
       const previous = items.get(dateAndName);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listHolidayCountries } from '@/lib/database/holiday-country-repository';
 
@@ -43,8 +43,10 @@ it('stores one record when a region is tapped twice', async () => {
   await pressButton('Add a country');
   await pressButton('Germany');
   const bavaria = await screen.findByRole('button', { name: 'Bavaria' });
-  fireEvent.press(bavaria);
-  fireEvent.press(bavaria);
+  await act(async () => {
+    fireEvent.press(bavaria);
+    fireEvent.press(bavaria);
+  });
   await screen.findByText('Corpus Christi');
   expect(await listHolidayCountries(database)).toHaveLength(1);
 });
@@ -52,8 +54,9 @@ it('stores one record when a region is tapped twice', async () => {
 it('marks an added region, and does not add it again', async () => {
   const { database } = await renderHolidaysScreen({ records });
   await pressButton('Add a country');
-  await pressButton(/^Germany ?Added/);
-  await pressButton(/^Bavaria ?Added/);
+  await pressButton('Germany');
+  await screen.findByText('Regions');
+  await pressButton('Added');
   await waitFor(() => expect(screen.queryByText('Regions')).toBeNull());
   expect(await listHolidayCountries(database)).toEqual([BAVARIA]);
 });

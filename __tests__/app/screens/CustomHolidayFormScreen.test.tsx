@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { toLocalTime } from '@/utils/dates/iso-date';
 
@@ -10,7 +10,7 @@ import { pressButton } from '../../support/render-app';
 const records = { customHolidays: [buildCustomHoliday()] };
 
 async function typeName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), name);
 }
 
 async function openNewHoliday(name: string) {
@@ -22,7 +22,7 @@ async function openNewHoliday(name: string) {
 
 it('lists a yearly holiday in the next year too', async () => {
   await openNewHoliday('Founding day');
-  fireEvent.press(screen.getByRole('switch', { name: 'Repeat every year' }));
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'Repeat every year' }));
   await pressButton('Save');
   await pressButton('Next year');
   expect(await screen.findByText('Monday · Yours, every year')).toBeVisible();
@@ -31,7 +31,7 @@ it('lists a yearly holiday in the next year too', async () => {
 it('shows the year of a holiday that was saved outside the visible one', async () => {
   await openNewHoliday('Wedding');
   await pressButton(/^Date, /);
-  pickDateTime(toLocalTime('2029-06-09', 12));
+  await act(async () => pickDateTime(toLocalTime('2029-06-09', 12)));
   await pressButton('Save');
   expect(await screen.findByText('Saturday · Yours')).toBeVisible();
 });

@@ -140,7 +140,9 @@ it('fetches again after a restore has emptied the cache and reset the queries', 
   const { database, queryClient, getNames, waitUntilIdle } = await renderSync({});
   await waitUntilIdle();
   await database.delete(holidayCache);
-  await act(() => queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'settings' }));
+  await act(() =>
+    queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'settings' }),
+  );
   await waitFor(() => expect(getNames()).toEqual(FETCHED_NAMES));
 });
 

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { CardItem } from '@/components/ui/CardItem';
 import { screenStyles } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
+import { Snackbar } from '@/components/ui/Snackbar';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useImportBirthdays } from '@/hooks/birthdays/use-birthday-mutations';
@@ -67,51 +68,55 @@ export function ContactChecklist({
 
   return (
     <>
-      <FlatList
-        data={candidates}
-        extraData={deselectedKeys}
-        initialNumToRender={14}
-        contentContainerStyle={screenStyles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {notice}
-            {hasNewCandidates && <ReminderField value={reminder} onChange={setReminder} />}
-            <View style={styles.titleRow}>
-              <View style={styles.title}>
-                <SectionTitle
-                  title={
-                    hasNewCandidates
-                      ? t('birthdays.import.newCount', { count: newCandidates.length })
-                      : t('birthdays.import.allAdded')
-                  }
-                />
+      <View style={styles.fill}>
+        <FlatList
+          data={candidates}
+          extraData={deselectedKeys}
+          initialNumToRender={14}
+          contentContainerStyle={screenStyles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {notice}
+              {hasNewCandidates && <ReminderField value={reminder} onChange={setReminder} />}
+              <View style={styles.titleRow}>
+                <View style={styles.fill}>
+                  <SectionTitle
+                    title={
+                      hasNewCandidates
+                        ? t('birthdays.import.newCount', { count: newCandidates.length })
+                        : t('birthdays.import.allAdded')
+                    }
+                  />
+                </View>
+                {hasNewCandidates && (
+                  <TextButton
+                    label={t(`birthdays.import.${areAllSelected ? 'selectNone' : 'selectAll'}`)}
+                    onPress={toggleAll}
+                  />
+                )}
               </View>
-              {hasNewCandidates && (
-                <TextButton
-                  label={t(`birthdays.import.${areAllSelected ? 'selectNone' : 'selectAll'}`)}
-                  onPress={toggleAll}
-                />
-              )}
             </View>
-          </View>
-        }
-        ListFooterComponent={
-          skippedCount > 0 ? (
-            <AppText variant="secondary" color="secondaryText" style={styles.footer}>
-              {t('birthdays.import.skipped', { count: skippedCount })}
-            </AppText>
-          ) : null
-        }
-        renderItem={({ item, index }) => (
-          <CardItem index={index} itemCount={candidates.length}>
-            <ContactRow
-              candidate={item}
-              isSelected={!deselectedKeys.has(item.key)}
-              onToggle={toggleCandidate}
-            />
-          </CardItem>
-        )}
-      />
+          }
+          ListFooterComponent={
+            skippedCount > 0 ? (
+              <AppText variant="secondary" color="secondaryText" style={styles.footer}>
+                {t('birthdays.import.skipped', { count: skippedCount })}
+              </AppText>
+            ) : null
+          }
+          renderItem={({ item, index }) => (
+            <CardItem index={index} itemCount={candidates.length}>
+              <ContactRow
+                candidate={item}
+                isSelected={!deselectedKeys.has(item.key)}
+                onToggle={toggleCandidate}
+              />
+            </CardItem>
+          )}
+        />
+        {/* The screen's own snackbar would cover the button. */}
+        <Snackbar />
+      </View>
       <View style={[screenStyles.column, styles.actionBar]}>
         {hasNewCandidates ? (
           <Button
@@ -129,9 +134,9 @@ export function ContactChecklist({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   header: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
   footer: { paddingHorizontal: 14, paddingTop: 6 },
   actionBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -117,7 +117,7 @@ describe('the birthday form', () => {
     await startNewBirthday({ scenario: 'service-errors' });
     await chooseOption('Reminder', 'Same day');
 
-    await pressButton('Save');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(await screen.findByText(/some reminders could not be set/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /^Noor, / })).toBeOnTheScreen();

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createLargeRecords } from '@/dev/data/large-records';
 import type { Scenario } from '@/dev/scenarios';
 import { createFakeReminderScheduler } from '@/dev/stand-ins/fake-reminder-scheduler';
-import { useViewStore } from '@/stores/view-store';
 import type { Birthday } from '@/types/birthdays';
 
 import { openBirthdays } from '../../support/birthdays';
@@ -26,9 +25,8 @@ function setUpScheduler(scenario: Scenario = 'demo') {
   };
 }
 
-async function waitForQuickLookDate(date: string) {
-  await waitFor(() => expect(useViewStore.getState().quickLookDate).toBe(date));
-  await screen.findByRole('tab', { name: 'Year', selected: true, includeHiddenElements: true });
+async function findQuickLookText(text: string) {
+  return within(await screen.findByTestId('quick-look')).findByText(text);
 }
 
 describe('reminder reconciliation', () => {
@@ -90,7 +88,7 @@ describe('a notification tap', () => {
 
     await launchApp();
 
-    await waitForQuickLookDate('2027-05-12');
+    expect(await findQuickLookText('Mara turns 35')).toBeOnTheScreen();
   });
 
   it('closes a form without changes and opens Quick look', async () => {
@@ -102,7 +100,7 @@ describe('a notification tap', () => {
 
     await act(async () => scheduler.tapNotification(mara.id));
 
-    await waitForQuickLookDate('2027-05-12');
+    expect(await findQuickLookText('Mara turns 35')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Name')).toBeNull();
   });
 
@@ -117,10 +115,10 @@ describe('a notification tap', () => {
     await act(async () => scheduler.tapNotification(mara.id));
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Noor');
-    expect(useViewStore.getState().quickLookDate).toBeNull();
+    expect(screen.queryByTestId('quick-look', { includeHiddenElements: true })).toBeNull();
     await pressButton('Cancel');
     await pressButton('Discard');
-    await waitForQuickLookDate('2027-05-12');
+    expect(await findQuickLookText('Mara turns 35')).toBeOnTheScreen();
   });
 
   it('does nothing for a deleted birthday', async () => {
@@ -130,6 +128,6 @@ describe('a notification tap', () => {
 
     await act(async () => scheduler.tapNotification('deleted'));
 
-    expect(useViewStore.getState().quickLookDate).toBeNull();
+    expect(screen.queryByTestId('quick-look', { includeHiddenElements: true })).toBeNull();
   });
 });

@@ -21,7 +21,7 @@ import { useServices } from '../use-services';
 import { useVisibleWeek, useVisibleYear } from '../use-visible-dates';
 
 /** The queries under this key wait on the network. Invalidating one forces its fetch. */
-export const HOLIDAY_SYNC_KEY = 'holiday-sync';
+const HOLIDAY_SYNC_KEY = 'holiday-sync';
 
 /** One query for each of `countries` and `years`, which keeps that cache entry fresh. */
 export function useSyncQueryOptions(

@@ -3,12 +3,14 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { RECORD_KINDS } from '@/constants/backup';
 import { DEFAULT_PREFERENCES } from '@/constants/settings';
-import type { Backup, BackupRecords, RecordCounts } from '@/types/backup';
+import type { Backup, BackupRecords, RecordCounts, RecordKind } from '@/types/backup';
 
 import { runBatch, splitIntoChunks, type Statement } from './batch';
 import type { Database } from './database';
 import * as schema from './schema';
 import { buildSettingsStatements } from './settings-repository';
+
+const RECORD_TABLES: Readonly<Record<RecordKind, SQLiteTable>> = schema;
 
 /** Reads in one transaction, so that a concurrent write cannot separate a mark from its marker. */
 export async function readBackup(database: Database, createdAt: string): Promise<Backup> {
@@ -54,7 +56,7 @@ export async function readBackup(database: Database, createdAt: string): Promise
 
 export async function countStoredRecords(database: Database): Promise<RecordCounts> {
   const entries = RECORD_KINDS.map(async (kind) => {
-    const [row] = await database.select({ rowCount: count() }).from(schema[kind]);
+    const [row] = await database.select({ rowCount: count() }).from(RECORD_TABLES[kind]);
     return [kind, row?.rowCount ?? 0];
   });
   return Object.fromEntries(await Promise.all(entries));
@@ -77,7 +79,7 @@ export function buildInsertStatements(
 ): Statement[] {
   return RECORD_KINDS.flatMap((kind) =>
     splitIntoChunks<object>(records[kind] ?? []).map((rows) =>
-      buildInsert(database, schema[kind], rows),
+      buildInsert(database, RECORD_TABLES[kind], rows),
     ),
   );
 }
@@ -85,7 +87,7 @@ export function buildInsertStatements(
 /** Replaces every record and preference in one transaction. The holiday cache goes by cascade. */
 export async function restoreBackup(database: Database, backup: Backup): Promise<void> {
   await runBatch(database, [
-    ...[...RECORD_KINDS].reverse().map((kind) => database.delete(schema[kind])),
+    ...[...RECORD_KINDS].reverse().map((kind) => database.delete(RECORD_TABLES[kind])),
     ...buildInsertStatements(database, backup),
     ...buildSettingsStatements(database, { ...backup.preferences, lastBackupAt: backup.createdAt }),
   ]);

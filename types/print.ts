@@ -21,6 +21,8 @@ export interface PageText {
   readonly fontSize: number;
   readonly color: string;
   readonly isBold?: boolean;
+  /** Follows `text` in regular weight and the secondary color. */
+  readonly suffix?: string;
   /** `start` when omitted. */
   readonly anchor?: 'middle' | 'end';
 }

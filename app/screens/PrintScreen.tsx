@@ -26,6 +26,8 @@ export function PrintScreen(): ReactElement {
   const [includesNotes, setIncludesNotes] = useState(false);
   const page = usePlannerPage(year, paperSize, includesNotes);
   const noteCount = useYearNotes(year)?.length;
+  const notesSubtitle =
+    noteCount === 0 ? t('print.noNotes', { year }) : t('print.noteCount', { count: noteCount });
 
   return (
     <Screen>
@@ -42,11 +44,7 @@ export function PrintScreen(): ReactElement {
             <Section footer={t('print.contents')}>
               <SwitchRow
                 title={t('print.includeNotes')}
-                subtitle={
-                  noteCount === 0
-                    ? t('print.noNotes')
-                    : t('print.noteCount', { count: noteCount ?? 0 })
-                }
+                subtitle={noteCount === undefined ? undefined : notesSubtitle}
                 disabled={!noteCount}
                 value={includesNotes}
                 onChange={setIncludesNotes}

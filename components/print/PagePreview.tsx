@@ -39,6 +39,7 @@ function PageDrawing({ page }: { readonly page: PlannerPage }): ReactElement {
           fill={strokeWidth === undefined ? color : 'none'}
           fillOpacity={opacity}
           stroke={strokeWidth === undefined ? 'none' : color}
+          strokeOpacity={opacity}
           strokeWidth={strokeWidth}
         />
       ))}

@@ -18,7 +18,7 @@ const SMALL_FONT_SIZE = 6;
 const TRAILING_WIDTH = 8;
 
 const WEEKEND_PAINT = { key: 'weekend', color: LIGHT_COLORS.weekend, opacity: 1 };
-const RULE_PAINT = { key: 'rule', color: LIGHT_COLORS.switchTrack, opacity: 1, strokeWidth: 0.6 };
+const RULE_PAINT = { key: 'rule', color: LIGHT_COLORS.text, opacity: 0.16, strokeWidth: 0.6 };
 const STAR_PAINT = { key: 'star', color: LIGHT_COLORS.birthday, opacity: 1 };
 
 interface Caption extends PageText {
@@ -122,8 +122,8 @@ export function drawCells(
   return {
     layers: [
       ...shading.getLayers(),
-      ...rules.getLayers(),
       ...buildMarkerLayers(cells, geometry, { isDark: false, colors: LIGHT_COLORS }),
+      ...rules.getLayers(),
       ...stars.getLayers(),
     ],
     texts,

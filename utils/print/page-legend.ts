@@ -12,11 +12,8 @@ export const LEGEND_ROW_HEIGHT = 15;
 const MAX_ROW_COUNT = 6;
 const FONT_SIZE = 9;
 const SWATCH_WIDTH = 16;
-const COUNT_GAP = 5;
 const ENTRY_GAP = 14;
 const OVERFLOW_WIDTH = 24;
-/** Bold text is about this much wider than `estimateTextWidth` assumes. */
-const BOLD_FACTOR = 1.04;
 
 /** Relative to the start of the entry's baseline. */
 const SWATCHES: Record<MarkerStyle, Pick<GridLayer, 'path' | 'strokeWidth'>> = {
@@ -36,16 +33,12 @@ interface PositionedEntry extends LegendEntry {
   readonly row: number;
 }
 
-function measureName({ marker }: LegendEntry): number {
-  return estimateTextWidth(marker.name, FONT_SIZE) * BOLD_FACTOR;
-}
-
 function flowEntries(entries: readonly LegendEntry[], maxWidth: number): PositionedEntry[] {
   let x = 0;
   let row = 0;
   return entries.map((entry) => {
     const width =
-      SWATCH_WIDTH + measureName(entry) + COUNT_GAP + estimateTextWidth(entry.countText, FONT_SIZE);
+      SWATCH_WIDTH + estimateTextWidth(`${entry.marker.name} ${entry.countText}`, FONT_SIZE);
     if (x > 0 && x + width > maxWidth) [x, row] = [0, row + 1];
     const positioned = { ...entry, x, endX: x + width, row };
     x += width + ENTRY_GAP;
@@ -72,7 +65,6 @@ export function drawLegend(
   const rowCount = (shown.at(-1)?.row ?? -1) + 1;
   const left =
     right - Math.max(0, ...shown.map(({ endX }) => endX)) - (hiddenCount ? OVERFLOW_WIDTH : 0);
-  const countStyle = { fontSize: FONT_SIZE, color: LIGHT_COLORS.secondaryText };
 
   const layers: GridLayer[] = [];
   const texts: PageText[] = [];
@@ -87,14 +79,25 @@ export function drawLegend(
       color: style === 'fill' ? color : getStrokeColor(color, false),
       opacity: 1,
     });
-    const nameX = x + SWATCH_WIDTH;
-    texts.push(
-      { text: name, x: nameX, y, fontSize: FONT_SIZE, color: LIGHT_COLORS.text, isBold: true },
-      { ...countStyle, text: entry.countText, x: nameX + measureName(entry) + COUNT_GAP, y },
-    );
+    texts.push({
+      text: name,
+      suffix: entry.countText,
+      x: x + SWATCH_WIDTH,
+      y,
+      fontSize: FONT_SIZE,
+      color: LIGHT_COLORS.text,
+      isBold: true,
+    });
   }
   if (hiddenCount > 0) {
-    texts.push({ ...countStyle, text: `+${hiddenCount}`, x: right, y: bottom, anchor: 'end' });
+    texts.push({
+      text: `+${hiddenCount}`,
+      x: right,
+      y: bottom,
+      fontSize: FONT_SIZE,
+      color: LIGHT_COLORS.secondaryText,
+      anchor: 'end',
+    });
   }
   return { layers, texts, rowCount };
 }

@@ -1,3 +1,4 @@
+import { LIGHT_COLORS } from '@/constants/theme';
 import type { EmbeddedFonts, PageText, PaperSize, PlannerPage } from '@/types/print';
 import type { GridLayer } from '@/types/year';
 
@@ -23,10 +24,14 @@ function renderLayer({ path, color, opacity, strokeWidth }: GridLayer): string {
   return `<path d="${path}" ${paint} opacity="${opacity}"/>`;
 }
 
-function renderText({ text, x, y, fontSize, color, isBold, anchor }: PageText): string {
+function renderSuffix(suffix: string): string {
+  return `<tspan font-weight="400" fill="${LIGHT_COLORS.secondaryText}"> ${escapeHtml(suffix)}</tspan>`;
+}
+
+function renderText({ text, x, y, fontSize, color, isBold, anchor, suffix }: PageText): string {
   const position = `x="${roundCoordinate(x)}" y="${roundCoordinate(y)}" text-anchor="${anchor ?? 'start'}"`;
   const font = `font-size="${roundCoordinate(fontSize)}" font-weight="${isBold ? 700 : 400}"`;
-  return `<text ${position} ${font} fill="${color}">${escapeHtml(text)}</text>`;
+  return `<text ${position} ${font} fill="${color}">${escapeHtml(text)}${suffix ? renderSuffix(suffix) : ''}</text>`;
 }
 
 // With `swap`, a web view that prints before it has decoded the font still draws the text.

@@ -6,8 +6,8 @@ import { groupBy } from '../collections/group-by';
 const MIN_LEGIBLE_FONT_SIZE = 10;
 const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 };
 
-function drawBar({ text, x, y, fontSize, anchor }: PageText): string {
-  const width = Math.round(estimateTextWidth(text, fontSize));
+function drawBar({ text, suffix = '', x, y, fontSize, anchor }: PageText): string {
+  const width = Math.round(estimateTextWidth(text + suffix, fontSize));
   const startX = x - width * ANCHOR_SHARES[anchor ?? 'start'];
   return `M${Math.round(startX)} ${Math.round(y)}h${width}v${-Math.round(fontSize * 0.6)}h${-width}z`;
 }

@@ -63,7 +63,7 @@ export async function countStoredRecords(database: Database): Promise<RecordCoun
 }
 
 /**
- * Binds `rows` as one JSON value, which is several times faster than binding each field.
+ * Binds `rows` as one JSON value, which moves the per-field work from JavaScript to SQLite.
  * `->>` yields 0 or 1 for a boolean, JSON text for an object, and NULL for an absent field.
  */
 function buildInsert(database: Database, table: SQLiteTable, rows: readonly object[]): Statement {

@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createDemoRecords } from '@/dev/data/demo-records';
 import { useSelectionStore } from '@/stores/selection-store';
 import { useViewStore } from '@/stores/view-store';
-import { listDates } from '@/utils/dates/date-range';
 
 import { buildMarkerType, buildMarks, buildNote } from '../../support/builders';
 import { pressButton, renderApp } from '../../support/render-app';
@@ -57,7 +56,7 @@ it('opens the detail screen of a marker without marks', async () => {
 });
 
 it('expands a long group on request', async () => {
-  const markerTypes = listDates({ start: '2027-01-01', end: '2027-01-07' }).map((_, index) =>
+  const markerTypes = Array.from({ length: 7 }, (_, index) =>
     buildMarkerType({ name: `Zone ${index}`, sortOrder: index }),
   );
   await searchFor('zone', {

@@ -1,6 +1,7 @@
 import * as fastCheck from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import type { Database } from '@/lib/database/database';
 import { applyMarkChange, listMarks } from '@/lib/database/mark-repository';
 import { saveMarkerType } from '@/lib/database/marker-type-repository';
 import type { DateRange } from '@/types/dates';
@@ -42,11 +43,18 @@ function sortById(marks: readonly DayMark[]) {
   return [...marks].sort((first, second) => first.id.localeCompare(second.id));
 }
 
-/** Stores `marks` in SQLite. `write` plans a change from the stored marks of `range`. */
+let database: Database;
+
+beforeAll(async () => {
+  ({ database } = await createTestDatabase());
+  for (const marker of [vacation, travel]) {
+    await saveMarkerType(database, marker, null, { removed: [], added: [] });
+  }
+});
+
+/** Stores only `marks` in SQLite. `write` plans a change from the stored marks of `range`. */
 async function createStore(marks: DayMark[]) {
-  const { database } = await createTestDatabase();
-  await saveMarkerType(database, vacation, null, { removed: [], added: [] });
-  await saveMarkerType(database, travel, null, { removed: [], added: marks });
+  await applyMarkChange(database, { removed: await listMarks(database, ALL_DAYS), added: marks });
   return {
     readMarks: async () => sortById(await listMarks(database, ALL_DAYS)),
     write: async (range: DateRange, planChange: (marks: DayMark[]) => MarkChange) => {

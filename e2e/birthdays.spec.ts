@@ -97,3 +97,11 @@ test('importing the contacts twice adds nothing', async ({ page }) => {
   await expect(page.getByText('Everyone is already in your list')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
+
+test('a scheduling failure at launch is shown above the list', async ({ page }) => {
+  await openApp(page, { scenario: 'service-errors' });
+
+  await openBirthdays(page);
+
+  await expect(page.getByText(/some reminders could not be set/)).toBeVisible();
+});

@@ -32,7 +32,7 @@ export function BirthdayRow({ occurrence, areRemindersAllowed }: BirthdayRowProp
       ? countdown
       : t('birthdays.countdown.leapDay', {
           countdown,
-          date: formatDate(formatIsoDate(SAMPLE_LEAP_YEAR, month, birthday.day), 'dayMonthShort'),
+          date: formatDate(formatIsoDate(SAMPLE_LEAP_YEAR, month, birthday.day), 'dayMonth'),
         });
   const hasReminder = birthday.reminder !== 'none';
   const label = t(hasReminder ? 'birthdays.list.rowWithReminder' : 'birthdays.list.row', {

@@ -1,6 +1,7 @@
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import * as fastCheck from 'fast-check';
+import { VirtualizedList } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { useSelectionStore } from '@/stores/selection-store';
@@ -38,6 +39,9 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // A query can settle between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A list's batching timer would otherwise re-render it between two steps of a test.
+Object.assign(VirtualizedList, { defaultProps: { updateCellsBatchingPeriod: 3_600_000 } });
 
 // Cache expiry timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({

@@ -6,6 +6,7 @@ import { QuickLookSheet } from '@/components/quick-look/QuickLookSheet';
 import { useReminderSync } from '@/hooks/birthdays/use-reminder-sync';
 import { useHolidaySync } from '@/hooks/holidays/use-holiday-sync';
 import { useLayoutMode } from '@/hooks/use-layout-mode';
+import { useSnackbarTimeout } from '@/hooks/use-snackbar-timeout';
 import { useViewStore } from '@/stores/view-store';
 import type { TabParams } from '@/types/navigation';
 
@@ -22,6 +23,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 function BackgroundSync(): null {
   useHolidaySync();
   useReminderSync();
+  useSnackbarTimeout();
   return null;
 }
 

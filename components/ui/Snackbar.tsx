@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/constants/theme';
-import { useIsScreenReaderEnabled } from '@/hooks/use-screen-reader';
 import { useServices } from '@/hooks/use-services';
+import { useIsSnackbarPersistent } from '@/hooks/use-snackbar-timeout';
 import { useTheme } from '@/hooks/use-theme';
 import {
   dismissSnackbar,
@@ -18,8 +18,6 @@ import {
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
-
-const DISPLAY_MILLISECONDS = 5000;
 
 /**
  * Shows the current message at the bottom of its parent. Each screen mounts one, because on iOS a
@@ -38,17 +36,11 @@ function SnackbarContent({ message }: { readonly message: SnackbarMessage }): Re
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { screenReader } = useServices();
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isPersistent = useIsSnackbarPersistent();
   const text = message.kind === 'error' ? t(message.messageKey) : message.text;
   const onUndo = message.kind === 'info' ? message.onUndo : undefined;
-  const isPersistent = message.kind === 'error' || isScreenReaderEnabled;
 
   useEffect(() => screenReader.announce(text), [screenReader, message, text]);
-  useEffect(() => {
-    if (isPersistent) return;
-    const timer = setTimeout(dismissSnackbar, DISPLAY_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, [message, isPersistent]);
 
   return (
     <View style={styles.anchor}>

@@ -6,6 +6,7 @@ export interface Point {
 }
 
 const MOVE_STEP_COUNT = 12;
+const REST_MILLISECONDS = 200;
 const LONG_PRESS_MILLISECONDS = 900;
 
 /** Puts a finger down through the DevTools protocol, since Playwright's touchscreen only taps. */
@@ -36,6 +37,8 @@ export async function startTouch(page: Page, start: Point) {
 export async function dragBetween(page: Page, start: Point, end: Point) {
   const touch = await startTouch(page, start);
   await touch.moveTo(end);
+  // A finger lifted in motion starts a fling in Chromium, which swallows the next tap.
+  await page.waitForTimeout(REST_MILLISECONDS);
   await touch.release();
 }
 

@@ -20,7 +20,7 @@ export interface ReminderRequest {
   readonly fingerprint: string;
 }
 
-export interface PendingReminder {
+export interface PendingRequest {
   readonly id: string;
   readonly fingerprint: string | null;
   /** False when the system lists the request but may have dropped its alarm. */

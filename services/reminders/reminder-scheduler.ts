@@ -1,5 +1,5 @@
 import type { PermissionState } from '@/types/permissions';
-import type { PendingReminder, ReminderRequest } from '@/types/reminders';
+import type { PendingRequest, ReminderRequest } from '@/types/reminders';
 
 export interface ReminderScheduler {
   /** How many requests may be pending at once. */
@@ -8,7 +8,7 @@ export interface ReminderScheduler {
   readonly requestPermission: () => Promise<PermissionState>;
   /** Creates or renames the Android channel, which must exist before a request or a prompt. */
   readonly prepareChannel: (name: string) => Promise<void>;
-  readonly listPending: () => Promise<PendingReminder[]>;
+  readonly listPending: () => Promise<PendingRequest[]>;
   /** Replaces a pending request with the same id. */
   readonly schedule: (request: ReminderRequest) => Promise<void>;
   readonly cancel: (id: string) => Promise<void>;

@@ -1,5 +1,5 @@
 import type { Birthday } from '@/types/birthdays';
-import type { PendingReminder, ReminderRequest } from '@/types/reminders';
+import type { PendingRequest, ReminderRequest } from '@/types/reminders';
 
 import { getNextFiring, type ReminderFiring } from './reminder-firing';
 import { createReminderRequest, type ReminderLocale } from './reminder-request';
@@ -9,7 +9,7 @@ const MAX_DELIVERY_DELAY_MILLISECONDS = 3_600_000;
 
 interface ReminderPlanInput {
   readonly birthdays: readonly Birthday[];
-  readonly pendingReminders: readonly PendingReminder[];
+  readonly pendingReminders: readonly PendingRequest[];
   readonly now: Date;
   readonly maxPendingCount: number;
   readonly locale: ReminderLocale;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { MAX_DATE, MIN_DATE } from '@/constants/dates';
 import type { Database } from '@/lib/database/database';
@@ -24,7 +24,7 @@ export async function selectDays(start: string, end = start) {
 }
 
 export async function pressControl(role: 'checkbox' | 'radio' | 'switch', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export async function openMarkerDetail(name: string) {

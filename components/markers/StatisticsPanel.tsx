@@ -34,7 +34,7 @@ export function StatisticsPanel({ marker, summary, year }: StatisticsPanelProps)
             isOverLimit={usage.remaining < 0}
             label={
               usage.remaining < 0
-                ? t('planning.yearly.over', { allowed: usage.allowed })
+                ? t('planning.yearly.over')
                 : t('planning.yearly.left', { count: usage.remaining, allowed: usage.allowed })
             }
           />

@@ -12,21 +12,21 @@ export const REPEAT_UNITS = ['days', 'weeks'] as const;
 
 const UNIT_DAY_COUNTS = { days: 1, weeks: 7 };
 
-export interface RepeatFormValues {
+interface RepeatFormValues {
   readonly markerTypeId: string;
   readonly interval: string;
   readonly unit: (typeof REPEAT_UNITS)[number];
   readonly endDate: IsoDate;
 }
 
-export interface RepeatRule {
+interface Repetition {
   readonly markerTypeId: string;
   /** From the first day of one occurrence to the first day of the next. */
   readonly intervalDayCount: number;
   readonly endDate: IsoDate;
 }
 
-export function createRepeatSchema(range: DateRange): z.ZodType<RepeatRule, RepeatFormValues> {
+export function createRepeatSchema(range: DateRange): z.ZodType<Repetition, RepeatFormValues> {
   return z
     .object({
       markerTypeId: z.string(),
@@ -68,7 +68,7 @@ export function getDefaultRepeatValues(range: DateRange, markerTypeId: string): 
 /** In date order, `range` included. `endDate` can cut the last occurrence short. */
 export function listRepeatedDates(
   range: DateRange,
-  { intervalDayCount, endDate }: Pick<RepeatRule, 'intervalDayCount' | 'endDate'>,
+  { intervalDayCount, endDate }: Pick<Repetition, 'intervalDayCount' | 'endDate'>,
 ): IsoDate[] {
   const occurrenceDayCount = countDays(range);
   return listDates({ start: range.start, end: endDate }).filter(

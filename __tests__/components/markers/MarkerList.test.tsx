@@ -52,7 +52,7 @@ describe('statistics', () => {
 
     await openTab('Markers');
 
-    expect(await screen.findByLabelText('6 over the limit of 10')).toBeVisible();
+    expect(await screen.findByLabelText('6 over the limit')).toBeVisible();
   });
 
   it('counts a half day as 1 in a rolling limit', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteMarkerType } from '@/lib/database/marker-type-repository';
 import { openQuickLook, useViewStore } from '@/stores/view-store';
@@ -156,7 +156,7 @@ describe('Quick look', () => {
     await pressButton('Remove Travel');
 
     await screen.findByText('Removed Travel from 1 day.');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Remove Travel' })).toBeNull());
+    expect(screen.queryByRole('button', { name: 'Remove Travel' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Remove Vacation' })).toBeOnTheScreen();
   });
 });

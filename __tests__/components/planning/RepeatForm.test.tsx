@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { toLocalTime } from '@/utils/dates/iso-date';
 
@@ -46,7 +46,7 @@ it('removes five years of repeats with one Undo', async () => {
 
   await pressButton('Undo');
 
-  await waitFor(() => expect(screen.queryByRole('checkbox', { checked: true })).toBeNull());
+  await screen.findByRole('checkbox', { name: 'Early', checked: false });
   expect(await listAllMarks(database)).toEqual(dayMarks);
 });
 

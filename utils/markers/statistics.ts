@@ -2,7 +2,8 @@ import { MONTHS } from '@/constants/dates';
 import type { DateRange } from '@/types/dates';
 import type { DayMark, MarkCounts, MarkerStatistics, WorkCalendar } from '@/types/markers';
 
-import { countDaysBetween, parseIsoDate } from '../dates/iso-date';
+import { countDays, groupConsecutiveDates } from '../dates/date-range';
+import { parseIsoDate } from '../dates/iso-date';
 import { isWeekend } from '../dates/week';
 
 interface MarkedRange {
@@ -62,15 +63,10 @@ export function computeStatistics(
 
 /** Splits one marker's `sortedMarks` into runs of consecutive days. */
 export function listMarkedRanges(sortedMarks: readonly DayMark[]): MarkedRange[] {
-  const runs: { range: DateRange; marks: DayMark[] }[] = [];
-  for (const mark of sortedMarks) {
-    const run = runs.at(-1);
-    if (run && countDaysBetween(run.range.end, mark.date) === 1) {
-      run.range = { start: run.range.start, end: mark.date };
-      run.marks.push(mark);
-    } else {
-      runs.push({ range: { start: mark.date, end: mark.date }, marks: [mark] });
-    }
-  }
-  return runs;
+  let endIndex = 0;
+  return groupConsecutiveDates(sortedMarks.map(({ date }) => date)).map((range) => {
+    const startIndex = endIndex;
+    endIndex += countDays(range);
+    return { range, marks: sortedMarks.slice(startIndex, endIndex) };
+  });
 }

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: 3,
     borderRadius: RADII.marker,
   },
   count: { minWidth: 28, fontSize: 10, letterSpacing: -0.4, textAlign: 'center' },

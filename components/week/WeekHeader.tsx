@@ -27,15 +27,16 @@ const MAX_NARROW_TITLE_LENGTH = 18;
 interface WeekHeaderProps {
   readonly week: DateRange;
   readonly paneWidth: number;
-  readonly canCreateEvent: boolean;
-  /** Also called while `canCreateEvent` is false, to explain why. */
+  /** Why no event can be created; null when one can. */
+  readonly creationError: string | null;
+  /** Also called with a `creationError`, to show it. */
   readonly onCreateEvent: () => void;
 }
 
 export function WeekHeader({
   week,
   paneWidth,
-  canCreateEvent,
+  creationError,
   onCreateEvent,
 }: WeekHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function WeekHeader({
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const today = useToday();
 
+  const canCreateEvent = creationError === null;
   const isWide = paneWidth >= MIN_WIDE_PANE_WIDTH;
   const isTooLong = (text: string): boolean => !isWide && text.length > MAX_NARROW_TITLE_LENGTH;
   const impliedYear = getYear(today);
@@ -95,7 +97,8 @@ export function WeekHeader({
       />
       <Touchable
         aria-label={t('week.newEvent')}
-        aria-disabled={!canCreateEvent}
+        // `aria-disabled` would disable the Android view, which then takes no tap.
+        accessibilityHint={creationError ?? undefined}
         onPress={onCreateEvent}
         style={[styles.createButton, !canCreateEvent && styles.disabled]}
       >

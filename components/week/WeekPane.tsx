@@ -49,7 +49,7 @@ export function WeekPane({ hasNotice = false }: WeekPaneProps): ReactElement {
       <WeekHeader
         week={week}
         paneWidth={layout?.width ?? 0}
-        canCreateEvent={creationErrorKey === null}
+        creationError={creationErrorKey && t(creationErrorKey)}
         onCreateEvent={openFormOnSelectedDay}
       />
       {hasNotice && <CalendarNotice range={week} />}

@@ -1,9 +1,9 @@
 import type { DateRange, IsoDate } from '@/types/dates';
 import type { MarkerType } from '@/types/markers';
-import { listDates } from '@/utils/dates/date-range';
+import { expandToWholeYears, listDates } from '@/utils/dates/date-range';
 
 import { useMarkerTypes } from '../markers/use-marker-types';
-import { useMarks } from '../markers/use-marks';
+import { useSelectedMarks } from '../markers/use-marks';
 import { useNoteDates } from '../notes/use-notes';
 
 export interface DayAnnotations {
@@ -15,8 +15,9 @@ export interface DayAnnotations {
 
 export function useDayAnnotations(week: DateRange): DayAnnotations[] {
   const markerTypes = useMarkerTypes() ?? [];
-  const marks = useMarks(week) ?? [];
-  const noteDates = useNoteDates(week) ?? [];
+  const marks = useSelectedMarks(week) ?? [];
+  // Whole years share their query with the year grid and with the other weeks.
+  const noteDates = useNoteDates(expandToWholeYears(week)) ?? [];
   const markKeys = new Set(marks.map(({ date, markerTypeId }) => `${date}/${markerTypeId}`));
   return listDates(week).map((date) => ({
     date,

@@ -25,7 +25,9 @@ export function useSharedScroll(store: ScrollOffsetStore, isCurrent: boolean): S
     // `contentOffset` is lost when it is applied before the content has a size.
     onContentSizeChange: () => ref.current?.scrollTo({ y: store.getState(), animated: false }),
     onScroll: ({ nativeEvent }) => {
-      if (isCurrent) store.setState(Math.max(0, nativeEvent.contentOffset.y));
+      // A covered screen has no height, and reports an offset of 0.
+      const isDisplayed = nativeEvent.layoutMeasurement.height > 0;
+      if (isCurrent && isDisplayed) store.setState(Math.max(0, nativeEvent.contentOffset.y));
     },
   };
 }

@@ -19,6 +19,7 @@ it.each([
   ['VACATION', /^Vacation, .*30 March 2027$/],
   ['epiphany', /^Epiphany, .*6 January 2027$/],
   ['lea', /^Lea, .*28 February 2027$/],
+  ['budget call', /^Budget call, .*11 May 2027$/],
 ])('finds %j', async (query, name) => {
   await searchFor(query);
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -30,9 +31,9 @@ it('says so when nothing matches', async () => {
 });
 
 it('selects the day of a result in another year and opens Quick look', async () => {
-  await searchFor('dentist', { records: { dayNotes: [buildNote('2019-04-02', 'Dentist')] } });
+  await searchFor('optician', { records: { dayNotes: [buildNote('2019-04-02', 'Optician')] } });
 
-  await pressButton(/^Dentist, /);
+  await pressButton(/^Optician, /);
 
   await screen.findByTestId('quick-look');
   expect(useViewStore.getState()).toMatchObject({ visibleYear: 2019, quickLookDate: '2019-04-02' });

@@ -25,13 +25,17 @@ interface Caption extends PageText {
   readonly hasStar: boolean;
 }
 
+function getHolidayColor({ hasFill }: DayCell): string {
+  return hasFill ? LIGHT_COLORS.holidayOnMarker : LIGHT_COLORS.danger;
+}
+
 /** The holiday, birthday and note lines of `cell`, relative to its top left corner. */
 function layOutCaptions(cell: DayCell, note: string, geometry: GridGeometry): Caption[] {
   const birthdayNames = cell.birthdays.map(({ birthday, age }) =>
     age ? `${birthday.name} (${age})` : birthday.name,
   );
   const items = [
-    { text: cell.holidays.map(({ name }) => name).join(', '), color: LIGHT_COLORS.gridHoliday },
+    { text: cell.holidays.map(({ name }) => name).join(', '), color: getHolidayColor(cell) },
     { text: birthdayNames.join(', '), color: LIGHT_COLORS.text, hasStar: true },
     { text: note, color: LIGHT_COLORS.gridText },
   ].filter(({ text }) => text !== '');
@@ -62,7 +66,6 @@ function layOutLabels(cell: DayCell, initial: string, geometry: GridGeometry): P
   const { columnWidth, rowHeight, fontSize, numberX, initialX } = geometry;
   const isHoliday = cell.holidays.length > 0;
   const y = rowHeight / 2 + fontSize * 0.36;
-  const numberColor = cell.hasFill ? LIGHT_COLORS.gridHoliday : LIGHT_COLORS.danger;
   const mutedColor = cell.hasFill ? LIGHT_COLORS.gridText : LIGHT_COLORS.secondaryText;
   const labels: PageText[] = [
     {
@@ -70,7 +73,7 @@ function layOutLabels(cell: DayCell, initial: string, geometry: GridGeometry): P
       x: numberX,
       y,
       fontSize,
-      color: isHoliday ? numberColor : LIGHT_COLORS.text,
+      color: isHoliday ? getHolidayColor(cell) : LIGHT_COLORS.text,
       isBold: isHoliday || cell.isShaded,
       anchor: 'middle',
     },

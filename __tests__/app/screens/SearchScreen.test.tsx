@@ -19,7 +19,7 @@ it.each([
   ['VACATION', /^Vacation, .*30 March 2027$/],
   ['epiphany', /^Epiphany, .*6 January 2027$/],
   ['lea', /^Lea, .*28 February 2027$/],
-  ['budget call', /^Budget call, .*11 May 2027$/],
+  ['night train', /^Night train, .*7 February 2027$/],
 ])('finds %j', async (query, name) => {
   await searchFor(query);
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import type { RecordKind } from '@/types/backup';
 
-export const BACKUP_FORMAT = 'yearmark-backup';
+export const BACKUP_SIGNATURE = 'yearmark-backup';
 export const BACKUP_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 100;

@@ -5,7 +5,7 @@ import {
   BACKUP_FIXTURE,
   downloadText,
   openBackupScreen,
-  pickBackupFile,
+  chooseFileToRestore,
   restoreBackupFile,
 } from './support/files';
 import { expect, test } from './support/test';
@@ -51,7 +51,7 @@ test('refuses a truncated file and changes nothing', async ({ page }) => {
   await openBackupScreen(page);
   const originalText = await downloadText(page, 'Save a backup');
 
-  await pickBackupFile(page, BACKUP_FIXTURE.slice(0, 2000));
+  await chooseFileToRestore(page, BACKUP_FIXTURE.slice(0, 2000));
 
   await expect(page.getByText(/incomplete or damaged/)).toBeVisible();
   await tapButton(page, 'Close');

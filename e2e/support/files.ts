@@ -19,7 +19,7 @@ export async function openBackupScreen(page: Page) {
   await tapButton(page, /^Backup/);
 }
 
-export async function pickBackupFile(page: Page, text: string) {
+export async function chooseFileToRestore(page: Page, text: string) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tapButton(page, 'Choose a backup file'),
@@ -30,7 +30,7 @@ export async function pickBackupFile(page: Page, text: string) {
 
 export async function restoreBackupFile(page: Page, text: string) {
   await openBackupScreen(page);
-  await pickBackupFile(page, text);
+  await chooseFileToRestore(page, text);
   await tapButton(page, /^(Restore|Replace)$/);
   await page.getByText('Backup restored').waitFor();
 }

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type Query } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { restoreBackup } from '@/lib/database/backup-repository';
+import { replaceWithBackup } from '@/lib/database/backup-repository';
 import { dismissSnackbar, showSnackbar } from '@/stores/snackbar-store';
 import { highlightMarker } from '@/stores/view-store';
 import type { Backup } from '@/types/backup';
@@ -34,7 +34,7 @@ export function useImportBackup(): BackupImport {
   const { mutate, isPending } = useMutation({
     // A pending Undo would write an old record into the restored data.
     onMutate: dismissSnackbar,
-    mutationFn: (backup: Backup) => restoreBackup(database, backup),
+    mutationFn: (backup: Backup) => replaceWithBackup(database, backup),
     onSuccess: async (_result, { preferences, birthdays }) => {
       highlightMarker(null);
       // Not awaited: some of these queries wait on the network or the device's calendars.

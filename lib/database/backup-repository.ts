@@ -85,7 +85,7 @@ export function buildInsertStatements(
 }
 
 /** Replaces every record and preference in one transaction. The holiday cache goes by cascade. */
-export async function restoreBackup(database: Database, backup: Backup): Promise<void> {
+export async function replaceWithBackup(database: Database, backup: Backup): Promise<void> {
   await runBatch(database, [
     ...[...RECORD_KINDS].reverse().map((kind) => database.delete(RECORD_TABLES[kind])),
     ...buildInsertStatements(database, backup),

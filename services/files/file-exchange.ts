@@ -1,4 +1,4 @@
-export type SharedFileType = 'json' | 'ics' | 'pdf';
+type SharedFileType = 'json' | 'ics' | 'pdf';
 
 export const MIME_TYPES: Readonly<Record<SharedFileType, string>> = {
   json: 'application/json',

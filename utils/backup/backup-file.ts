@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, RECORD_KINDS } from '@/constants/backup';
+import {
+  BACKUP_SIGNATURE,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTES,
+  RECORD_KINDS,
+} from '@/constants/backup';
 import type { Backup, BackupProblem, BackupRecords, RecordCounts } from '@/types/backup';
 
 import { backupHeaderSchema, backupSchema } from './backup-schema';
@@ -68,7 +73,7 @@ export function parseBackup(text: string): ParseResult {
 
 /** Refuses what a restore would refuse. */
 export function serializeBackup(backup: Backup, maxBytes = MAX_BACKUP_BYTES): SerializeResult {
-  const content = { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup };
+  const content = { format: BACKUP_SIGNATURE, version: BACKUP_VERSION, ...backup };
   const result = validateContent(content);
   if (result.status === 'refused') return result;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { BACKUP_FORMAT } from '@/constants/backup';
+import { BACKUP_SIGNATURE } from '@/constants/backup';
 import type { Backup } from '@/types/backup';
 
 import { birthdayRecordSchema } from '../birthdays/birthday-schema';
@@ -21,7 +21,7 @@ const dayNoteSchema = z.object({
 
 /** The part that no later version may change. */
 export const backupHeaderSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
+  format: z.literal(BACKUP_SIGNATURE),
   version: z.int().positive(),
 });
 

@@ -5,7 +5,7 @@ export const PAPER_SIZES = {
   letter: { width: 792, height: 612 },
 } as const satisfies Record<string, PaperSize>;
 
-export type Paper = keyof typeof PAPER_SIZES;
+type Paper = keyof typeof PAPER_SIZES;
 
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 

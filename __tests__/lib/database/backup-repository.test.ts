@@ -5,7 +5,11 @@ import { RECORD_KINDS } from '@/constants/backup';
 import { createDemoRecords } from '@/dev/data/demo-records';
 import { createLargeRecords } from '@/dev/data/large-records';
 import { insertRecords } from '@/dev/data/seed-database';
-import { countStoredRecords, readBackup, restoreBackup } from '@/lib/database/backup-repository';
+import {
+  countStoredRecords,
+  readBackup,
+  replaceWithBackup,
+} from '@/lib/database/backup-repository';
 import type { Database } from '@/lib/database/database';
 import * as schema from '@/lib/database/schema';
 import { readSettings, updateSettings } from '@/lib/database/settings-repository';
@@ -28,7 +32,7 @@ async function copyThroughFile(source: Database, target: Database) {
   const file = serializeBackup(await readBackup(source, createdAt));
   const result = file.status === 'valid' ? parseBackup(file.text) : file;
   if (result.status === 'refused') throw new Error(JSON.stringify(result.problem));
-  await restoreBackup(target, result.backup);
+  await replaceWithBackup(target, result.backup);
 }
 
 it('round-trips generated data through a file', async () => {
@@ -36,7 +40,7 @@ it('round-trips generated data through a file', async () => {
   const { database: target } = await createTestDatabase();
   await fc.assert(
     fc.asyncProperty(backupArbitrary, async (backup) => {
-      await restoreBackup(source, backup);
+      await replaceWithBackup(source, backup);
       await copyThroughFile(source, target);
       expect(await readBackup(target, backup.createdAt)).toEqual(backup);
     }),
@@ -62,7 +66,7 @@ it('covers every table but the settings and the holiday cache as records', () =>
 
 it('replaces the stored records and does not merge with them', async () => {
   const { database } = await createDemoDatabase();
-  await restoreBackup(database, FIXTURE_BACKUP);
+  await replaceWithBackup(database, FIXTURE_BACKUP);
   expect(await readBackup(database, createdAt)).toEqual(FIXTURE_BACKUP);
 });
 
@@ -73,7 +77,7 @@ it.each([schema.dayNotes, schema.settings].map(getTableName))(
     const expectedBackup = await readBackup(database, createdAt);
     failOn(new RegExp(`insert into "${tableName}"`));
 
-    await expect(restoreBackup(database, FIXTURE_BACKUP)).rejects.toThrow();
+    await expect(replaceWithBackup(database, FIXTURE_BACKUP)).rejects.toThrow();
 
     expect(await readBackup(database, createdAt)).toEqual(expectedBackup);
   },
@@ -94,7 +98,7 @@ it('keeps the settings that belong to the device', async () => {
   const { database } = await createDemoDatabase();
   await updateSettings(database, { defaultCalendarId: 'work' });
 
-  await restoreBackup(database, FIXTURE_BACKUP);
+  await replaceWithBackup(database, FIXTURE_BACKUP);
 
   expect(await readSettings(database)).toMatchObject({
     defaultCalendarId: 'work',
@@ -104,7 +108,7 @@ it('keeps the settings that belong to the device', async () => {
 
 it('empties the holiday cache, also for a country that the backup holds', async () => {
   const { database } = await createTestDatabase();
-  await restoreBackup(database, FIXTURE_BACKUP);
+  await replaceWithBackup(database, FIXTURE_BACKUP);
   await database.insert(schema.holidayCache).values({
     holidayCountryId: FIXTURE_BACKUP.holidayCountries[0].id,
     year: 2027,
@@ -113,7 +117,7 @@ it('empties the holiday cache, also for a country that the backup holds', async 
     fetchedAt: createdAt,
   });
 
-  await restoreBackup(database, FIXTURE_BACKUP);
+  await replaceWithBackup(database, FIXTURE_BACKUP);
 
   expect(await database.select().from(schema.holidayCache)).toEqual([]);
 });

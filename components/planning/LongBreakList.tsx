@@ -15,6 +15,8 @@ import { getLongBreakRange } from '@/utils/planning/long-breaks';
 import { LongBreakCard } from './LongBreakCard';
 import { NoLongBreaksState } from './NoLongBreaksState';
 
+const CARDS_PER_SCREEN = 5;
+
 interface LongBreakListProps {
   readonly marker: MarkerType;
   readonly limit: YearlyLimit;
@@ -35,6 +37,7 @@ export function LongBreakList({ marker, limit, year }: LongBreakListProps): Reac
     <FlatList
       data={longBreaks}
       keyExtractor={({ spentRange }) => spentRange.start}
+      initialNumToRender={CARDS_PER_SCREEN}
       renderItem={({ item }) => (
         <LongBreakCard
           marker={marker}

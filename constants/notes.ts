@@ -1,1 +1,1 @@
-export const MAX_NOTE_LENGTH = 2000;
+export const NOTE_LENGTH_LIMIT = 2000;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { IsoDate } from '@/types/dates';
-import { clampYear } from '@/utils/dates/iso-date';
+import { toSupportedYear } from '@/utils/dates/iso-date';
 
 interface ViewState {
   /** Null follows today. */
@@ -21,7 +21,7 @@ export const useViewStore = create<ViewState>(() => ({
 }));
 
 export function showYear(year: number): void {
-  useViewStore.setState({ visibleYear: clampYear(year) });
+  useViewStore.setState({ visibleYear: toSupportedYear(year) });
 }
 
 export function showWeek(weekDate: IsoDate): void {

@@ -11,7 +11,7 @@ import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { screenStyles } from '@/components/ui/Screen';
-import { MAX_NOTE_LENGTH } from '@/constants/notes';
+import { NOTE_LENGTH_LIMIT } from '@/constants/notes';
 import { SPACING } from '@/constants/theme';
 import { useSaveNote } from '@/hooks/notes/use-notes';
 import { useLocale } from '@/hooks/use-locale';
@@ -19,7 +19,7 @@ import type { IsoDate } from '@/types/dates';
 import { noteTextSchema } from '@/utils/notes/note-schema';
 
 const formSchema = z.object({ text: noteTextSchema });
-const COUNTER_THRESHOLD = MAX_NOTE_LENGTH - 200;
+const COUNTER_THRESHOLD = NOTE_LENGTH_LIMIT - 200;
 
 interface DayNoteFormProps {
   readonly date: IsoDate;
@@ -33,7 +33,7 @@ export function DayNoteForm({ date, initialText }: DayNoteFormProps): ReactEleme
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { text: initialText } });
   const { value, onChange } = useController({ control: form.control, name: 'text' }).field;
   // `maxLength` would silently cut pasted text, so the limit is a message instead.
-  const isTooLong = value.length > MAX_NOTE_LENGTH;
+  const isTooLong = value.length > NOTE_LENGTH_LIMIT;
 
   return (
     <FormScreen
@@ -58,10 +58,10 @@ export function DayNoteForm({ date, initialText }: DayNoteFormProps): ReactEleme
           {value.length >= COUNTER_THRESHOLD && (
             <View style={styles.footer}>
               <AppText role="alert" variant="secondary" color="danger" style={styles.fill}>
-                {isTooLong && t('notes.tooLong', { max: MAX_NOTE_LENGTH })}
+                {isTooLong && t('notes.tooLong', { max: NOTE_LENGTH_LIMIT })}
               </AppText>
               <AppText variant="secondary" color={isTooLong ? 'danger' : 'secondaryText'}>
-                {formatNumber(value.length)}/{formatNumber(MAX_NOTE_LENGTH)}
+                {formatNumber(value.length)}/{formatNumber(NOTE_LENGTH_LIMIT)}
               </AppText>
             </View>
           )}

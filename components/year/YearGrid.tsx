@@ -13,7 +13,7 @@ interface YearGridProps extends GridAppearance {
   readonly cells: YearCells;
   readonly geometry: GridGeometry;
   /** Indexed by `Weekday`. */
-  readonly weekdayInitials: readonly string[];
+  readonly weekdayLabels: readonly string[];
   readonly highlightedMarkerId: string | null;
 }
 
@@ -21,7 +21,7 @@ interface YearGridProps extends GridAppearance {
 export const YearGrid = memo(function YearGrid({
   cells,
   geometry,
-  weekdayInitials,
+  weekdayLabels,
   highlightedMarkerId,
   ...appearance
 }: YearGridProps): ReactElement {
@@ -31,7 +31,7 @@ export const YearGrid = memo(function YearGrid({
     <View aria-hidden style={styles.grid}>
       <GridPaths layers={buildGridLayers(shownCells, geometry, appearance, dimmedCells)} />
       <GridLabels
-        columns={buildLabelColumns(shownCells, geometry, weekdayInitials, appearance.today)}
+        columns={buildLabelColumns(shownCells, geometry, weekdayLabels, appearance.today)}
         geometry={geometry}
         colors={appearance.theme.colors}
       />

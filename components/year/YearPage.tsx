@@ -40,7 +40,7 @@ export function YearPage({ year, isVisible, geometry, position }: YearPageProps)
   );
   const range = useMemo(() => getYearRange(year), [year]);
   const cells = useYearCells(year, useEvents(range, isVisible).events);
-  const weekdayInitials = useMemo(
+  const weekdayLabels = useMemo(
     () => WEEKDAYS.map((weekday) => getWeekdayName(weekday, 'narrow')),
     [getWeekdayName],
   );
@@ -62,7 +62,7 @@ export function YearPage({ year, isVisible, geometry, position }: YearPageProps)
           theme={theme}
           heatColor={heatmap ? heatColor : null}
           today={today}
-          weekdayInitials={weekdayInitials}
+          weekdayLabels={weekdayLabels}
           highlightedMarkerId={highlightedMarkerId}
         />
       )}

@@ -9,13 +9,13 @@ import { useGridGesture } from '@/hooks/year/use-grid-gesture';
 import { useGridScroll } from '@/hooks/year/use-grid-scroll';
 import { useYearPaging } from '@/hooks/year/use-year-paging';
 import type { GridGeometry } from '@/types/year';
-import { clampYear } from '@/utils/dates/iso-date';
+import { toSupportedYear } from '@/utils/dates/iso-date';
 
 import { RangeBubble } from './RangeBubble';
 import { YearPage } from './YearPage';
 
 function listNeighbourhood(year: number): number[] {
-  return [clampYear(year - 1), year, clampYear(year + 1)];
+  return [toSupportedYear(year - 1), year, toSupportedYear(year + 1)];
 }
 
 export function YearPager({ geometry }: { readonly geometry: GridGeometry }): ReactElement {

@@ -12,7 +12,7 @@ import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { showYear } from '@/stores/view-store';
-import { clampYear, getYear } from '@/utils/dates/iso-date';
+import { toSupportedYear, getYear } from '@/utils/dates/iso-date';
 
 const YEARS_PER_PAGE = 12;
 const LAST_PAGE_START = MAX_YEAR - YEARS_PER_PAGE + 1;
@@ -27,7 +27,7 @@ export function YearPickerDialog({ year, onClose }: YearPickerDialogProps): Reac
   const { colors } = useTheme();
   const currentYear = getYear(useToday());
   const [pageStart, setPageStart] = useState(year - YEARS_PER_PAGE / 2 + 1);
-  const firstYear = Math.min(clampYear(pageStart), LAST_PAGE_START);
+  const firstYear = Math.min(toSupportedYear(pageStart), LAST_PAGE_START);
   const years = Array.from({ length: YEARS_PER_PAGE }, (_, index) => firstYear + index);
 
   return (

@@ -25,7 +25,7 @@ export function getAnniversary(year: number, month: number, day: number): IsoDat
   return formatIsoDate(year, month, Math.min(day, getMonthLength(year, month)));
 }
 
-export function clampYear(year: number): number {
+export function toSupportedYear(year: number): number {
   return Math.min(MAX_YEAR, Math.max(MIN_YEAR, year));
 }
 

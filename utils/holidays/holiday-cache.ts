@@ -2,7 +2,7 @@ import type { DateRange } from '@/types/dates';
 import type { HolidayCacheEntry, HolidayCountry } from '@/types/holidays';
 
 import { listYears } from '../dates/date-range';
-import { clampYear } from '../dates/iso-date';
+import { toSupportedYear } from '../dates/iso-date';
 
 const MAX_CACHE_AGE_MILLISECONDS = 30 * 86_400_000;
 
@@ -13,7 +13,9 @@ export function isCacheFresh(entry: HolidayCacheEntry, language: string, now: Da
 }
 
 export function listYearsToSync(visibleYear: number, visibleWeek: DateRange): number[] {
-  return [...new Set([visibleYear, visibleYear + 1, ...listYears(visibleWeek)].map(clampYear))];
+  return [
+    ...new Set([visibleYear, visibleYear + 1, ...listYears(visibleWeek)].map(toSupportedYear)),
+  ];
 }
 
 export type HolidayStatus =

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_NOTE_LENGTH } from '@/constants/notes';
+import { NOTE_LENGTH_LIMIT } from '@/constants/notes';
 
 import { toTranslationKey } from '../locale/translation-key';
 
-export const noteTextSchema = z.string().max(MAX_NOTE_LENGTH, toTranslationKey('notes.tooLong'));
+export const noteTextSchema = z.string().max(NOTE_LENGTH_LIMIT, toTranslationKey('notes.tooLong'));

@@ -54,7 +54,7 @@ function buildSpans(monthCells: readonly DayCell[], { getText, getTone }: LabelK
 export function buildLabelColumns(
   cells: YearCells,
   geometry: GridGeometry,
-  weekdayInitials: readonly string[],
+  weekdayLabels: readonly string[],
   today: IsoDate | null,
 ): LabelColumn[] {
   const { columnWidth, fontSize, numberX, initialX } = geometry;
@@ -96,7 +96,7 @@ export function buildLabelColumns(
       name: 'initial',
       centerX: initialX,
       fontSize: fontSize * 0.86,
-      getText: (cell) => weekdayInitials[cell.weekday] ?? null,
+      getText: (cell) => weekdayLabels[cell.weekday] ?? null,
       getTone: getDayTone,
     });
   }

@@ -6,7 +6,7 @@ import { roundCoordinate } from './shapes';
 type Paint = Omit<GridLayer, 'path'>;
 type CellPosition = Pick<DayCell, 'column' | 'row'>;
 
-export interface LayerBuilder {
+interface LayerBuilder {
   /** Appends `shape` at `cell` to the layer with `paint.key`. */
   readonly addShape: (paint: Paint, cell: CellPosition, shape: string) => void;
   /** In the order of their first shape. */

@@ -4,7 +4,7 @@ import type { DayMark, MarkerType } from '@/types/markers';
 import { groupBy } from '../collections/group-by';
 import { groupConsecutiveDates } from '../dates/date-range';
 
-export interface NamedDate {
+interface NamedDate {
   readonly date: IsoDate;
   readonly name: string;
 }

@@ -24,9 +24,11 @@ export function createCalendarSpy(scenario: Scenario = 'demo') {
 
 /** The carousel and the tab view apply a change over the animation frames that follow it. */
 export async function waitForFrames() {
-  for (let frameIndex = 0; frameIndex < SETTLING_FRAME_COUNT; frameIndex++) {
-    await act(() => new Promise(requestAnimationFrame));
-  }
+  await act(async () => {
+    for (let frameIndex = 0; frameIndex < SETTLING_FRAME_COUNT; frameIndex++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
 }
 
 export async function renderWeek(options: Parameters<typeof renderApp>[0] = {}) {

@@ -2,7 +2,7 @@ import { MARKER_COLORS } from '@/constants/theme';
 import type { DeviceCalendar } from '@/types/calendars';
 
 /** expo-calendar's calendar, with the nulls that its types omit. */
-export interface NativeCalendar {
+interface NativeCalendar {
   readonly id: string;
   readonly title?: string | null;
   readonly color?: string | null;

@@ -6,6 +6,7 @@ export const GRID_HEIGHT = HOURS_PER_DAY * HOUR_HEIGHT;
 /** The width of the hour labels, left of the day columns. */
 export const GUTTER_WIDTH = 42;
 
+/** Gives three lanes on a phone of 390 pt. */
 const MIN_LANE_WIDTH = 16;
 const MIN_LANE_COUNT = 2;
 const MORNING_HOUR = 8;

@@ -24,7 +24,7 @@ it('shows the title and number of the current week', async () => {
 it('shows the year of a week in another year', async () => {
   await renderWeek();
 
-  await act(async () => showWeek('2031-06-04'));
+  act(() => showWeek('2031-06-04'));
   await waitForFrames();
 
   expect(await screen.findByRole('heading', { name: '2 – 8 June 2031' })).toBeVisible();
@@ -35,7 +35,7 @@ it('mounts and queries only the visible week and its neighbours', async () => {
   await findEvent('Dentist');
   calendarSource.listEvents.mockClear();
 
-  await act(async () => showWeek('2031-05-12'));
+  act(() => showWeek('2031-05-12'));
   await waitForFrames();
   await findEvent('Dentist');
 
@@ -80,6 +80,7 @@ it('keeps its week when the week start changes', async () => {
   await pressButton(/^Settings/);
   await pressButton(/^Week starts on/);
   fireEvent.press(await screen.findByRole('radio', { name: 'Sunday' }));
+  await waitForFrames();
 
   await openTab('Week');
   await waitForFrames();

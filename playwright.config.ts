@@ -24,6 +24,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    { name: 'tests', testIgnore: 'screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+  ],
   webServer: [
     {
       command: `expo export dev --platform web && serve dev/dist --no-clipboard --listen tcp://localhost:${PREVIEW_PORT}`,

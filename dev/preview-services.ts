@@ -1,4 +1,4 @@
-
+import type { ExecuteSql } from '@/lib/database/sql-connection';
 import { createHolidaySource } from '@/services/holidays/create-holiday-source';
 import type { Services } from '@/services/services';
 import { connectToSqlite } from '@/services/sqlite';
@@ -25,6 +25,13 @@ import { createFakeReminderScheduler } from './stand-ins/fake-reminder-scheduler
 
 const DEV_SERVER_PORT = '8000';
 
+async function connectWithFault(fault: string): Promise<ExecuteSql> {
+  if (fault !== 'newer') throw new Error(`The database cannot be opened with database=${fault}`);
+  const executeSql = await connectToSqlite(':memory:');
+  await executeSql('PRAGMA user_version = 999');
+  return executeSql;
+}
+
 export function createPreviewServices(query: URLSearchParams): Services {
   const scenario = parseScenario(query.get('scenario') ?? 'demo');
   const getCurrentTime = createBrowserClock(query.get('today'));
@@ -37,6 +44,8 @@ export function createPreviewServices(query: URLSearchParams): Services {
 
   return {
     connectToDatabase: async () => {
+      const databaseFault = query.get('database');
+      if (databaseFault) return connectWithFault(databaseFault);
       const executeSql = await connectToSqlite(`${scenario}.db`);
       await seedDatabase(executeSql, scenario, getLocalDate(getCurrentTime()));
       return executeSql;

@@ -8,12 +8,14 @@ interface OpenOptions {
   scenario?: Scenario;
   today?: string;
   hasScreenReader?: boolean;
+  database?: string;
 }
 
 export async function openApp(page: Page, options: OpenOptions = {}) {
   const { scenario = 'demo', today = '2027-01-10', hasScreenReader } = options;
   const query = new URLSearchParams({ scenario, today, apiPort: String(API_PORT) });
   if (hasScreenReader) query.set('screenReader', 'on');
+  if (options.database) query.set('database', options.database);
   await page.goto(`/?${query}`);
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
 }

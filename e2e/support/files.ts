@@ -19,10 +19,14 @@ export async function openBackupScreen(page: Page) {
   await tapButton(page, /^Backup/);
 }
 
-export async function chooseFileToRestore(page: Page, text: string) {
+export async function chooseFileToRestore(
+  page: Page,
+  text: string,
+  buttonName = 'Choose a backup file',
+) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    tapButton(page, 'Choose a backup file'),
+    tapButton(page, buttonName),
   ]);
   const buffer = Buffer.from(text);
   await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });

@@ -3,8 +3,13 @@ import { useCallback } from 'react';
 
 import { useServices } from './use-services';
 
-/** While mounted on the focused screen, Android's back button calls `onPress` and nothing else. */
-export function useBackButton(onPress: () => void): void {
+/** On the focused screen, Android's back button calls the latest enabled `onPress` and no other. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
   const { systemUi } = useServices();
-  useFocusEffect(useCallback(() => systemUi.interceptBackButton(onPress), [systemUi, onPress]));
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? systemUi.interceptBackButton(onPress) : undefined),
+      [systemUi, onPress, isEnabled],
+    ),
+  );
 }

@@ -152,6 +152,15 @@ describe('Quick look', () => {
     expect(await sheet.findByText('Pick up the cake')).toBeOnTheScreen();
   });
 
+  it("keeps Android's back button after stepping to another day", async () => {
+    const { services } = await renderApp();
+    await pressButton('Quick look');
+
+    await pressButton('Next day');
+
+    expect(services.systemUi.interceptBackButton).toHaveBeenCalledTimes(1);
+  });
+
   it('steps to the next day across New Year', async () => {
     await renderApp();
     await longPressDay('12-31');

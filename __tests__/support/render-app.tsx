@@ -55,6 +55,8 @@ export async function pressButton(name: string | RegExp) {
 
 export async function openTab(name: string) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
+  // The tab navigator sets state on a timer after the switch.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 }
 
 export async function returnToForeground() {

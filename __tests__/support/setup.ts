@@ -1,7 +1,7 @@
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import * as fastCheck from 'fast-check';
-import { VirtualizedList } from 'react-native';
+import { Modal, VirtualizedList } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { useSelectionStore } from '@/stores/selection-store';
@@ -42,6 +42,11 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 // A list's batching timer would otherwise re-render it between two steps of a test.
 Object.assign(VirtualizedList, { defaultProps: { updateCellsBatchingPeriod: 3_600_000 } });
+
+// Jest runs as iOS, but its Modal does not report a dismissal as the native one does.
+Modal.prototype.componentDidUpdate = function reportDismissal(previousProps) {
+  if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+};
 
 // Cache expiry timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({

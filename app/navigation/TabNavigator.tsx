@@ -10,7 +10,6 @@ import { useSnackbarTimeout } from '@/hooks/use-snackbar-timeout';
 import { useViewStore } from '@/stores/view-store';
 import type { TabParams } from '@/types/navigation';
 
-
 import { MarkersNavigator } from './MarkersNavigator';
 import { MoreNavigator } from './MoreNavigator';
 import { TabBar } from './TabBar';
@@ -32,7 +31,8 @@ export function TabNavigator(): ReactElement {
   const isQuickLookOpen = useViewStore((state) => state.quickLookDate !== null);
   return (
     <>
-      <View aria-hidden={isQuickLookOpen} style={styles.tabs}>
+      {/* A flattened view would re-attach every native tab screen when `aria-hidden` changes. */}
+      <View collapsable={false} aria-hidden={isQuickLookOpen} style={styles.tabs}>
         <Tabs.Navigator
           tabBar={(props) => <TabBar {...props} isRail={isShort} />}
           screenOptions={{ headerShown: false, tabBarPosition: isShort ? 'left' : 'bottom' }}

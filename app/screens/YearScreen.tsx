@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RangeDialog } from '@/components/selection/RangeDialog';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { Screen } from '@/components/ui/Screen';
 import { WeekPane } from '@/components/week/WeekPane';
@@ -12,7 +13,14 @@ export function YearScreen(): ReactElement {
   const { colors } = useTheme();
   const { isSplit, isShort } = useLayoutMode();
   const [isGridScrollable, setIsGridScrollable] = useState(false);
-  const selectionBar = <SelectionBar isGridScrollable={isGridScrollable} />;
+  // The bar remounts on rotation, so the dialog that it opens is mounted here.
+  const [isRangeDialogOpen, setIsRangeDialogOpen] = useState(false);
+  const selectionBar = (
+    <SelectionBar
+      isGridScrollable={isGridScrollable}
+      onTitlePress={() => setIsRangeDialogOpen(true)}
+    />
+  );
 
   return (
     <Screen background="background" hasSnackbar={false}>
@@ -28,6 +36,7 @@ export function YearScreen(): ReactElement {
         )}
       </View>
       {isShort && selectionBar}
+      {isRangeDialogOpen && <RangeDialog onClose={() => setIsRangeDialogOpen(false)} />}
     </Screen>
   );
 }

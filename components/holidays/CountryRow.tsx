@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +12,7 @@ import {
   useRemoveHolidayCountry,
   useToggleHolidayCountry,
 } from '@/hooks/holidays/use-holiday-countries';
+import { useDialogExit } from '@/hooks/use-dialog-exit';
 import { useLocale } from '@/hooks/use-locale';
 import type { HolidayCountry } from '@/types/holidays';
 import { getCountryName } from '@/utils/holidays/countries';
@@ -27,6 +27,7 @@ export function CountryRow({ country }: { readonly country: HolidayCountry }): R
   const toggleCountry = useToggleHolidayCountry();
   const removeCountry = useRemoveHolidayCountry();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { exitProps, runAfterExit } = useDialogExit();
   const closeDialog = (): void => setIsDialogOpen(false);
 
   const name = getCountryName(country.countryCode, language);
@@ -55,27 +56,18 @@ export function CountryRow({ country }: { readonly country: HolidayCountry }): R
         <SwitchIndicator isOn={country.enabled} />
       </Touchable>
       {isDialogOpen && (
-        <Dialog
-          title={name}
-          onClose={closeDialog}
-          actions={
-            <Button
-              variant="neutral"
-              label={t('common.cancel')}
-              onPress={closeDialog}
-              style={dialogStyles.action}
-            />
-          }
-        >
+        <Dialog {...exitProps} title={name} onClose={closeDialog}>
           <ScrollView style={dialogStyles.rows}>
             <ListRow
               title={t('holidays.changeRegion')}
               subtitle={regionName}
               leading={<Icon name="map-marker-outline" />}
-              onPress={() => {
-                closeDialog();
-                navigation.navigate('CountryPicker', { holidayCountryId: country.id });
-              }}
+              onPress={() =>
+                runAfterExit(() => {
+                  closeDialog();
+                  navigation.navigate('CountryPicker', { holidayCountryId: country.id });
+                })
+              }
             />
             <ListRow
               title={t('holidays.removeCountry')}

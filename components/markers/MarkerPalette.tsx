@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClearChip } from '@/components/planning/ClearChip';
+import { RepeatChip } from '@/components/planning/RepeatChip';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { MAX_WRITE_YEAR_COUNT } from '@/constants/markers';
@@ -64,6 +65,7 @@ function PaletteChips({ range }: MarkerPaletteProps): ReactElement {
       {usedMarkers.length > 0 && (
         <ClearChip markers={usedMarkers} onClear={(marker) => removeMarker(marker, range)} />
       )}
+      {dayCount === 1 && markers.length > 0 && <RepeatChip range={range} />}
       <NewMarkerChip rangeToMark={range} />
     </>
   );

@@ -48,7 +48,12 @@ export function BarLayout({
             </AppText>
             <Icon name="chevron-down" size={16} color="secondaryText" />
           </View>
-          <AppText {...textProps} variant="secondary" color="secondaryText">
+          <AppText
+            {...textProps}
+            testID="selection-summary"
+            variant="secondary"
+            color="secondaryText"
+          >
             {subtitle}
           </AppText>
         </Touchable>

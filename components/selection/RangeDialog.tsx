@@ -6,23 +6,24 @@ import { DateButton } from '@/components/ui/DateButton';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { DialogActions } from '@/components/ui/DialogActions';
 import { ListRow } from '@/components/ui/ListRow';
+import { useToday } from '@/hooks/use-today';
 import { useVisibleYear } from '@/hooks/use-visible-dates';
-import { selectRange } from '@/stores/selection-store';
+import { selectRange, useSelectionStore } from '@/stores/selection-store';
 import { showYear } from '@/stores/view-store';
-import type { DateRange } from '@/types/dates';
-import { countDays, getYearRange, intersectRanges } from '@/utils/dates/date-range';
+import { countDays, createRange, getYearRange, intersectRanges } from '@/utils/dates/date-range';
 import { getYear } from '@/utils/dates/iso-date';
 
 interface RangeDialogProps {
-  readonly initialRange: DateRange;
   readonly onClose: () => void;
 }
 
 /** Selects a range without dragging, which is also how one crosses New Year. */
-export function RangeDialog({ initialRange, onClose }: RangeDialogProps): ReactElement {
+export function RangeDialog({ onClose }: RangeDialogProps): ReactElement {
   const { t } = useTranslation();
   const visibleYear = useVisibleYear();
-  const [range, setRange] = useState(initialRange);
+  const today = useToday();
+  const selection = useSelectionStore((state) => state.selection);
+  const [range, setRange] = useState(selection ?? createRange(today));
 
   function confirmRange(): void {
     onClose();

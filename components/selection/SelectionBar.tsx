@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MarkerLegend } from '@/components/markers/MarkerLegend';
@@ -12,13 +12,14 @@ import { useToday } from '@/hooks/use-today';
 import { useVisibleYear } from '@/hooks/use-visible-dates';
 import { useDaySummary, useUpcomingSummary } from '@/hooks/year/use-day-summary';
 import { clearSelection, useSelectionStore } from '@/stores/selection-store';
-import { openQuickLook } from '@/stores/view-store';
+import { openQuickLook, useViewStore } from '@/stores/view-store';
 import type { DateRange, IsoDate } from '@/types/dates';
-import { createRange } from '@/utils/dates/date-range';
 import { getYear } from '@/utils/dates/iso-date';
 
 import { BarLayout } from './BarLayout';
-import { RangeDialog } from './RangeDialog';
+
+/** What fits beside three buttons in a 360 pt window. */
+const MAX_TITLE_LENGTH = 21;
 
 function DaySummary({ date }: { readonly date: IsoDate }): string {
   return useDaySummary(date);
@@ -76,13 +77,18 @@ function RangeBar({ range, onTitlePress }: RangeBarProps): ReactElement {
   const date = range.start;
   const isSingleDay = date === range.end;
   const isSingleMonth = date.slice(0, 7) === range.end.slice(0, 7);
-  useBackButton(clearSelection);
+  const dayStyle =
+    formatDate(date, 'weekdayDayMonth').length > MAX_TITLE_LENGTH
+      ? 'weekdayDayMonthShort'
+      : 'weekdayDayMonth';
+  const isQuickLookOpen = useViewStore((state) => state.quickLookDate !== null);
+  useBackButton(clearSelection, !isQuickLookOpen);
 
   return (
     <BarLayout
       title={
         isSingleDay
-          ? formatDate(date, getYear(date) === year ? 'weekdayDayMonthShort' : 'fullShort')
+          ? formatDate(date, getYear(date) === year ? dayStyle : 'fullShort')
           : formatRange(range, { impliedYear: year, monthWidth: isSingleMonth ? 'long' : 'short' })
       }
       subtitle={isSingleDay ? <DaySummary date={date} /> : <RangeSummary range={range} />}
@@ -91,21 +97,24 @@ function RangeBar({ range, onTitlePress }: RangeBarProps): ReactElement {
       chips={<MarkerPalette range={range} />}
       actions={
         <>
-          {isSingleDay && <QuickLookButton date={date} />}
-          {isSingleDay && (
+          {isSingleDay ? (
+            <>
+              <QuickLookButton date={date} />
+              <IconButton
+                variant="tonal"
+                icon="keyboard-outline"
+                label={t('year.writeNote')}
+                onPress={() => navigation.navigate('DayNote', { date })}
+              />
+            </>
+          ) : (
             <IconButton
               variant="tonal"
-              icon="keyboard-outline"
-              label={t('year.writeNote')}
-              onPress={() => navigation.navigate('DayNote', { date })}
+              icon="repeat"
+              label={t('year.repeat')}
+              onPress={() => navigation.navigate('RepeatForm', { range })}
             />
           )}
-          <IconButton
-            variant="tonal"
-            icon="repeat"
-            label={t('year.repeat')}
-            onPress={() => navigation.navigate('RepeatForm', { range })}
-          />
           <IconButton
             variant="tonal"
             icon="close"
@@ -118,26 +127,11 @@ function RangeBar({ range, onTitlePress }: RangeBarProps): ReactElement {
   );
 }
 
-export function SelectionBar({
-  isGridScrollable,
-}: Pick<TodayBarProps, 'isGridScrollable'>): ReactElement {
-  const today = useToday();
+export function SelectionBar(props: TodayBarProps): ReactElement {
   const selection = useSelectionStore((state) => state.selection);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const openDialog = (): void => setIsDialogOpen(true);
-  return (
-    <>
-      {selection ? (
-        <RangeBar range={selection} onTitlePress={openDialog} />
-      ) : (
-        <TodayBar isGridScrollable={isGridScrollable} onTitlePress={openDialog} />
-      )}
-      {isDialogOpen && (
-        <RangeDialog
-          initialRange={selection ?? createRange(today)}
-          onClose={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
+  return selection ? (
+    <RangeBar range={selection} onTitlePress={props.onTitlePress} />
+  ) : (
+    <TodayBar {...props} />
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useDialogExit } from '@/hooks/use-dialog-exit';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog, dialogStyles } from './Dialog';
@@ -25,8 +27,10 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { exitProps, runAfterExit } = useDialogExit();
   return (
     <Dialog
+      {...exitProps}
       title={title}
       onClose={onCancel}
       actions={
@@ -40,7 +44,7 @@ export function ConfirmDialog({
           <Button
             variant="danger"
             label={confirmLabel}
-            onPress={onConfirm}
+            onPress={() => runAfterExit(onConfirm)}
             style={dialogStyles.action}
           />
         </>

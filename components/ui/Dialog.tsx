@@ -1,28 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
+import type { DialogExitProps } from '@/hooks/use-dialog-exit';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 
-interface DialogProps {
+interface DialogProps extends DialogExitProps {
   readonly title: string;
   readonly onClose: () => void;
   readonly children: ReactNode;
-  /** `Button`s, laid out in a row under the content. */
-  readonly actions: ReactNode;
+  /** `Button`s, laid out in a row under the content. Cancel by default. */
+  readonly actions?: ReactNode;
 }
 
 /** Open for as long as it is mounted. iOS needs it mounted inside the screen that opens it. */
-export function Dialog({ title, onClose, children, actions }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  children,
+  actions,
+  ...exitProps
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
+      {...exitProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -51,7 +62,16 @@ export function Dialog({ title, onClose, children, actions }: DialogProps): Reac
             {title}
           </AppText>
           {children}
-          <View style={styles.actions}>{actions}</View>
+          <View style={styles.actions}>
+            {actions ?? (
+              <Button
+                variant="neutral"
+                label={t('common.cancel')}
+                onPress={onClose}
+                style={dialogStyles.action}
+              />
+            )}
+          </View>
         </View>
       </View>
     </Modal>

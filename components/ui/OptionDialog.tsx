@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from './Button';
 import { Dialog, dialogStyles } from './Dialog';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -20,20 +18,8 @@ export function OptionDialog<Value>({
   onChange,
   onClose,
 }: OptionDialogProps<Value>): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      actions={
-        <Button
-          variant="neutral"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={dialogStyles.action}
-        />
-      }
-    >
+    <Dialog title={title} onClose={onClose}>
       <ScrollView role="radiogroup" style={dialogStyles.rows}>
         {options.map((option) => (
           <ListRow

@@ -106,7 +106,10 @@ export function AllDayStrip({ week, events, columnWidth }: AllDayStripProps): Re
   });
 
   return (
-    <View style={{ height: (rowCount + Number(hasOverflow)) * ROW_HEIGHT + 1 }}>
+    <View
+      testID="all-day-strip"
+      style={{ height: (rowCount + Number(hasOverflow)) * ROW_HEIGHT + 1 }}
+    >
       <AppText
         aria-hidden
         color="secondaryText"
@@ -127,7 +130,9 @@ export function AllDayStrip({ week, events, columnWidth }: AllDayStripProps): Re
             { backgroundColor: item.fill },
           ]}
         >
-          {item.icon && columnWidth >= MIN_ICON_COLUMN_WIDTH && <Icon name={item.icon} size={11} color="birthday" />}
+          {item.icon && columnWidth >= MIN_ICON_COLUMN_WIDTH && (
+            <Icon name={item.icon} size={11} color="birthday" />
+          )}
           <AppText
             variant="caption"
             weight="semibold"

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-today';
@@ -9,6 +9,9 @@ import { openQuickLook } from '@/stores/view-store';
 import type { DayCell, GridGeometry, YearCells } from '@/types/year';
 import { containsDate, createRange } from '@/utils/dates/date-range';
 import { describeDayContents, describeDayMarks } from '@/utils/year/describe-day';
+
+// TalkBack sends this action. VoiceOver sends `onAccessibilityTap`, and would list it by name.
+const ACTIVATE_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
 interface AccessibleDayProps {
   readonly cell: DayCell;
@@ -36,7 +39,6 @@ function AccessibleDay({ cell, height }: AccessibleDayProps): ReactElement {
     openQuickLook(date);
   }
 
-  // VoiceOver sends `onAccessibilityTap`; TalkBack sends the `activate` action.
   return (
     <View
       accessible
@@ -44,7 +46,7 @@ function AccessibleDay({ cell, height }: AccessibleDayProps): ReactElement {
       aria-label={label}
       aria-selected={isSelected}
       accessibilityActions={[
-        { name: 'activate' },
+        ...ACTIVATE_ACTIONS,
         { name: 'quickLook', label: t('year.quickLook') },
       ]}
       onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -31,18 +30,7 @@ export function YearPickerDialog({ year, onClose }: YearPickerDialogProps): Reac
   const years = Array.from({ length: YEARS_PER_PAGE }, (_, index) => firstYear + index);
 
   return (
-    <Dialog
-      title={t('year.chooseYear')}
-      onClose={onClose}
-      actions={
-        <Button
-          variant="neutral"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={dialogStyles.action}
-        />
-      }
-    >
+    <Dialog title={t('year.chooseYear')} onClose={onClose}>
       <ScrollView style={styles.scrollView}>
         <View style={styles.pager}>
           <IconButton

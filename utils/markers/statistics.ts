@@ -2,6 +2,7 @@ import { MONTHS } from '@/constants/dates';
 import type { DateRange } from '@/types/dates';
 import type { DayMark, MarkCounts, MarkerStatistics, WorkCalendar } from '@/types/markers';
 
+import { groupBy } from '../collections/group-by';
 import { countDays, groupConsecutiveDates } from '../dates/date-range';
 import { parseIsoDate } from '../dates/iso-date';
 import { isWeekend } from '../dates/week';
@@ -18,13 +19,7 @@ export function sumMarkedDays(marks: readonly DayMark[]): number {
 
 /** Keeps the order of `marks` within each marker. */
 export function groupMarksByMarker(marks: readonly DayMark[]): Map<string, DayMark[]> {
-  const groups = new Map<string, DayMark[]>();
-  for (const mark of marks) {
-    const group = groups.get(mark.markerTypeId);
-    if (group) group.push(mark);
-    else groups.set(mark.markerTypeId, [mark]);
-  }
-  return groups;
+  return groupBy(marks, (mark) => mark.markerTypeId);
 }
 
 function listCountedMarks(

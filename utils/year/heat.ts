@@ -1,7 +1,9 @@
 import { HEAT_LEVEL_COUNT } from '@/constants/year';
 import type { DeviceEvent } from '@/types/calendars';
+import type { IsoDate } from '@/types/dates';
 
-import { countDays, getYearRange, intersectRanges } from '../dates/date-range';
+import { memoize } from '../collections/memoize';
+import { countDays, getYearRange } from '../dates/date-range';
 import { toEpochDay } from '../dates/iso-date';
 
 const ALL_DAY_EXTRA = 0.5;
@@ -18,14 +20,16 @@ interface YearHeat {
 export function computeYearHeat(year: number, events: readonly DeviceEvent[]): YearHeat {
   const yearRange = getYearRange(year);
   const firstEpochDay = toEpochDay(yearRange.start);
-  const eventCounts = new Array<number>(countDays(yearRange)).fill(0);
+  const dayCount = countDays(yearRange);
+  const eventCounts = new Array<number>(dayCount).fill(0);
   const busyValues = [...eventCounts];
+  // Thousands of events share a few hundred dates.
+  const getDayIndex = memoize((date: IsoDate) => toEpochDay(date) - firstEpochDay);
 
   for (const event of events) {
-    const dates = intersectRanges(event.dates, yearRange);
-    if (!dates) continue;
-    const lastIndex = toEpochDay(dates.end) - firstEpochDay;
-    for (let index = toEpochDay(dates.start) - firstEpochDay; index <= lastIndex; index++) {
+    const firstIndex = Math.max(0, getDayIndex(event.dates.start));
+    const lastIndex = Math.min(dayCount - 1, getDayIndex(event.dates.end));
+    for (let index = firstIndex; index <= lastIndex; index++) {
       eventCounts[index] = (eventCounts[index] ?? 0) + 1;
       busyValues[index] = (busyValues[index] ?? 0) + (event.allDay ? 1 + ALL_DAY_EXTRA : 1);
     }

@@ -3,7 +3,7 @@ import type { DayCell, GridGeometry, GridLayer } from '@/types/year';
 
 import { roundCoordinate } from './shapes';
 
-type Paint = Omit<GridLayer, 'path'>;
+export type Paint = Omit<GridLayer, 'path'>;
 type CellPosition = Pick<DayCell, 'column' | 'row'>;
 
 interface LayerBuilder {

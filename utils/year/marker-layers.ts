@@ -1,11 +1,12 @@
 import { RADII } from '@/constants/theme';
-import type { MarkerStyle } from '@/types/markers';
+import type { MarkerStyle, MarkerType } from '@/types/markers';
 import type { Theme } from '@/types/theme';
 import type { CellMark, DayCell, GridGeometry, GridLayer, YearCells } from '@/types/year';
 
+import { memoize } from '../collections/memoize';
 import { getStrokeColor } from '../markers/marker-colors';
 
-import { createLayerBuilder } from './layer-builder';
+import { createLayerBuilder, type Paint } from './layer-builder';
 import {
   drawDot,
   drawHalfOutline,
@@ -54,28 +55,32 @@ function canJoin(previous: Stroke, next: Stroke): boolean {
   );
 }
 
-function listStrokes(cells: YearCells): Stroke[] {
-  const strokes: Stroke[] = [];
-  const lastStrokes = new Map<string, Stroke>();
+function createStroke(cell: DayCell, mark: CellMark): Stroke {
+  const { marker, isHalfDay } = mark;
+  let slotIndex = 0;
+  let slotCount = 0;
+  for (const other of cell.marks) {
+    if (other === mark) slotIndex = slotCount;
+    if (other.marker.style === marker.style) slotCount++;
+  }
+  return { marker, isHalfDay, cell, slotIndex, slotCount, rowCount: 1 };
+}
+
+function groupStrokesByMarker(cells: YearCells): Map<MarkerType, Stroke[]> {
+  const strokesByMarker = new Map<MarkerType, Stroke[]>();
   for (const monthCells of cells) {
     for (const cell of monthCells) {
-      if (cell.marks.length === 0) continue;
       for (const mark of cell.marks) {
-        const { marker, isHalfDay } = mark;
-        const slots = cell.marks.filter((other) => other.marker.style === marker.style);
-        const slotIndex = slots.indexOf(mark);
-        const stroke = { marker, isHalfDay, cell, slotIndex, slotCount: slots.length, rowCount: 1 };
-        const previous = lastStrokes.get(marker.id);
-        if (previous && canJoin(previous, stroke)) {
-          previous.rowCount++;
-        } else {
-          strokes.push(stroke);
-          lastStrokes.set(marker.id, stroke);
-        }
+        const stroke = createStroke(cell, mark);
+        const strokes = strokesByMarker.get(mark.marker);
+        const previous = strokes?.[strokes.length - 1];
+        if (previous && canJoin(previous, stroke)) previous.rowCount++;
+        else if (strokes) strokes.push(stroke);
+        else strokesByMarker.set(mark.marker, [stroke]);
       }
     }
   }
-  return strokes;
+  return strokesByMarker;
 }
 
 function getInsetBox(geometry: GridGeometry, rowCount: number, inset: number): Box {
@@ -137,13 +142,15 @@ function drawStroke(stroke: Stroke, geometry: GridGeometry): string {
   }
 }
 
-function getStrokePaint({ marker, cell }: Stroke, theme: Theme): Omit<GridLayer, 'path'> {
-  // An outline runs along the cell's edge, beside any fill rather than on it.
-  const isOnFill = cell.hasFill && marker.style !== 'outline';
+/** Equal for strokes of one style that `drawStroke` draws alike. */
+function getShapeKey({ rowCount, slotIndex, slotCount, isHalfDay, cell }: Stroke): number {
+  const flags = (isHalfDay ? 2 : 0) + (cell.overflowMarks.length > 0 ? 1 : 0);
+  return rowCount * 1000 + slotCount * 100 + slotIndex * 10 + flags;
+}
+
+function getMarkerPaint(marker: MarkerType, isOnDarkGround: boolean): Paint {
   const color =
-    marker.style === 'fill'
-      ? marker.color
-      : getStrokeColor(marker.color, theme.isDark && !isOnFill);
+    marker.style === 'fill' ? marker.color : getStrokeColor(marker.color, isOnDarkGround);
   return { key: marker.id + color, color, opacity: 1, strokeWidth: STROKE_WIDTHS[marker.style] };
 }
 
@@ -154,29 +161,33 @@ export function buildMarkerLayers(
   theme: Theme,
 ): GridLayer[] {
   const builder = createLayerBuilder(geometry);
-  const strokes = listStrokes(cells).sort(
-    (first, second) =>
-      PAINT_ORDER[first.marker.style] - PAINT_ORDER[second.marker.style] ||
-      first.marker.sortOrder - second.marker.sortOrder ||
-      // Puts a marker's fill layer before its half-day layer.
-      Number(first.isHalfDay) - Number(second.isHalfDay),
+  const getShapeCache = memoize((_style: MarkerStyle) => new Map<number, string>());
+  const markerStrokes = [...groupStrokesByMarker(cells)].sort(
+    ([first], [second]) =>
+      PAINT_ORDER[first.style] - PAINT_ORDER[second.style] || first.sortOrder - second.sortOrder,
   );
 
-  const shapes = new Map<string, string>();
-  for (const stroke of strokes) {
-    const { marker, cell, isHalfDay } = stroke;
-    const shapeKey = `${marker.style} ${stroke.slotIndex} ${stroke.slotCount} ${stroke.rowCount} ${isHalfDay} ${cell.overflowMarks.length > 0}`;
-    const shape = shapes.get(shapeKey) ?? drawStroke(stroke, geometry);
-    shapes.set(shapeKey, shape);
-    builder.addShape(getStrokePaint(stroke, theme), cell, shape);
+  for (const [marker, strokes] of markerStrokes) {
+    const shapes = getShapeCache(marker.style);
+    const paint = getMarkerPaint(marker, theme.isDark);
+    // An outline runs along the cell's edge, beside any fill rather than on it.
+    const paintOnFill = marker.style === 'outline' ? paint : getMarkerPaint(marker, false);
 
-    // The unmarked half is pale rather than empty, so the dark day number reads in both themes.
-    if (isHalfDay && marker.style === 'fill') {
-      builder.addShape(
-        { key: `${marker.id} half`, color: theme.colors.halfDay, opacity: HALF_DAY_OPACITY },
-        cell,
-        drawLowerTriangle(getFillBox(stroke, geometry), RADII.marker),
-      );
+    for (const stroke of strokes) {
+      const { cell } = stroke;
+      const shapeKey = getShapeKey(stroke);
+      const shape = shapes.get(shapeKey) ?? drawStroke(stroke, geometry);
+      shapes.set(shapeKey, shape);
+      builder.addShape(cell.hasFill ? paintOnFill : paint, cell, shape);
+
+      // The unmarked half is pale rather than empty, so the dark day number reads in both themes.
+      if (stroke.isHalfDay && marker.style === 'fill') {
+        builder.addShape(
+          { key: `${marker.id} half`, color: theme.colors.halfDay, opacity: HALF_DAY_OPACITY },
+          cell,
+          drawLowerTriangle(getFillBox(stroke, geometry), RADII.marker),
+        );
+      }
     }
   }
   return builder.getLayers();

@@ -34,14 +34,18 @@ function groupMarksByDate(
   marks: readonly DayMark[],
 ): Map<IsoDate, CellMark[]> {
   const marksByMarker = groupBy(marks, (mark) => mark.markerTypeId);
-  const orderedMarks = markerTypes.flatMap((marker) =>
-    (marksByMarker.get(marker.id) ?? NONE).map(({ date, isHalfDay }) => ({
-      date,
-      isHalfDay,
-      marker,
-    })),
-  );
-  return groupBy(orderedMarks, (mark) => mark.date);
+  const marksByDate = new Map<IsoDate, CellMark[]>();
+  for (const marker of markerTypes) {
+    const fullDay = { marker, isHalfDay: false };
+    const halfDay = { marker, isHalfDay: true };
+    for (const { date, isHalfDay } of marksByMarker.get(marker.id) ?? NONE) {
+      const cellMark = isHalfDay ? halfDay : fullDay;
+      const cellMarks = marksByDate.get(date);
+      if (cellMarks) cellMarks.push(cellMark);
+      else marksByDate.set(date, [cellMark]);
+    }
+  }
+  return marksByDate;
 }
 
 const isFill = (mark: CellMark): boolean => mark.marker.style === 'fill';

@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: 14,
-    paddingRight: SPACING.sm + 2,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  title: { paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
+  title: { paddingVertical: SPACING.sm },
 });

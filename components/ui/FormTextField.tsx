@@ -4,7 +4,8 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -32,6 +33,7 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...inputProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -46,6 +48,8 @@ export function FormTextField<Input extends FieldValues, Output>({
             {label}
           </AppText>
         )}
+        <View style={hasInlineLabel ? styles.inlineField : styles.wideField}>
+        {hasInlineLabel && <View style={[styles.inlineFrame, { backgroundColor: colors.control }]} />}
         <AppTextInput
           {...inputProps}
           ref={ref}
@@ -57,6 +61,7 @@ export function FormTextField<Input extends FieldValues, Output>({
           selectTextOnFocus={hasInlineLabel}
           style={hasInlineLabel && styles.inlineInput}
         />
+        </View>
         {lengthLimit !== undefined && (
           <AppText variant="secondary" color={length > lengthLimit ? 'danger' : 'secondaryText'}>
             {length}/{lengthLimit}
@@ -75,7 +80,10 @@ export function FormTextField<Input extends FieldValues, Output>({
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 14 },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { maxWidth: '70%' },
-  inlineInput: { textAlign: 'right' },
+  label: { flex: 1, paddingVertical: SPACING.sm },
+  wideField: { flex: 1, flexDirection: 'row' },
+  inlineField: { width: 100, flexDirection: 'row' },
+  inlineFrame: { position: 'absolute', top: 5, bottom: 5, width: '100%', borderRadius: RADII.control },
+  inlineInput: { zIndex: 1, textAlign: 'center' },
   error: { paddingBottom: SPACING.md },
 });

@@ -102,7 +102,7 @@ const FIRST_LAUNCH_EVENTS: Readonly<Record<string, readonly Template[]>> = {
 };
 
 /** Each generated event's probability, by month. */
-const DEMO_PROBABILITIES = [0.22, 0.18, 0.14, 0.24, 0.16, 0.18, 0.14, 0.08, 0.26, 0.2, 0.34, 0.16];
+const DEMO_PROBABILITIES = [0.14, 0.09, 0.05, 0.15, 0.07, 0.09, 0.06, 0.04, 0.13, 0.08, 0.22, 0.07];
 const LARGE_PEAK_DAY = '03-10';
 const LARGE_PEAK_EVENT_COUNT = 40;
 

@@ -94,12 +94,12 @@ export const DEMO_TOURS: Tour[] = [
   },
   {
     name: 'holidays',
-    async run({ openTab, tap, tapNamed, fill, waitForText, page }, visit) {
+    async run({ openTab, tap, fill, waitForText, page }, visit) {
       await openTab('More');
       await visit('menu');
       await tap('more.Holidays.title');
       await visit('list');
-      await tapNamed('Company day');
+      await page.getByText('Company day').tap();
       await visit('custom-form');
       await tap('common.cancel');
       await tap('holidays.addCountry');

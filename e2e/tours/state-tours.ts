@@ -67,12 +67,12 @@ export const STATE_TOURS: Tour[] = [
   {
     name: 'errors',
     options: { scenario: 'service-errors' },
-    async run({ tap, openTab, waitForText }, visit) {
-      await visit('year-loading');
+    async run({ page, t, tap, openTab, waitForText }, visit) {
       await waitForText('calendars.loadFailed');
       await visit('year');
       await openTab('Week');
-      await waitForText('calendars.loadFailed');
+      await visit('week-loading');
+      await page.getByTestId('week-pane').getByText(t('calendars.loadFailed')).waitFor();
       await visit('week');
       await openTab('More');
       await tap('more.Birthdays.title');

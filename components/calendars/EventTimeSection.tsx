@@ -4,12 +4,11 @@ import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { DateButton } from '@/components/ui/DateButton';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
 import type { IsoDate } from '@/types/dates';
 import { getAllDayEnd, getEndAfterMove, type EventFormValues } from '@/utils/calendars/event-form';
@@ -88,10 +87,7 @@ function TimeRow({ field, value, hasTime, minimumDate, onChange }: TimeRowProps)
   const instant = toInstant(value);
   const labelKeys = LABEL_KEYS[field];
   return (
-    <View style={styles.row}>
-      <AppText variant="row" style={styles.label}>
-        {t(labelKeys.row)}
-      </AppText>
+    <ControlRow title={t(labelKeys.row)}>
       <View style={styles.pickers}>
         <DateButton
           title={t(labelKeys.date)}
@@ -109,19 +105,10 @@ function TimeRow({ field, value, hasTime, minimumDate, onChange }: TimeRowProps)
           />
         )}
       </View>
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingLeft: 14,
-    paddingRight: SPACING.sm + 2,
-    paddingVertical: SPACING.xs,
-  },
-  label: { flexGrow: 1, paddingRight: SPACING.xs },
   pickers: { flexDirection: 'row', gap: 6 },
 });

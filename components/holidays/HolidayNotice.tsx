@@ -64,6 +64,12 @@ export function HolidayNotice({ year }: { readonly year: number }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
   message: { flexShrink: 1 },
 });

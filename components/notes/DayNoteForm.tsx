@@ -37,7 +37,7 @@ export function DayNoteForm({ date, initialText }: DayNoteFormProps): ReactEleme
 
   return (
     <FormScreen
-      title={dateFormatter.formatDate(date, 'fullShort')}
+      title={dateFormatter.formatHeading(date, 'fullShort')}
       form={form}
       onSubmit={({ text }) => saveNote(text)}
       isScrollable={false}

@@ -24,7 +24,7 @@ function moveToDate(date: IsoDate): void {
 
 export function QuickLookHeader({ date }: { readonly date: IsoDate }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const { formatHeading } = useDateFormatter();
   const weekNumber = getWeekNumber(date, useWeekStart());
   const dayOffset = countDaysBetween(useToday(), date);
   const distance =
@@ -38,7 +38,7 @@ export function QuickLookHeader({ date }: { readonly date: IsoDate }): ReactElem
     <View style={styles.header}>
       <View style={styles.texts}>
         <AppText role="heading" variant="header" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {formatDate(date, 'weekdayDayMonth')}
+          {formatHeading(date, 'weekdayDayMonth')}
         </AppText>
         <AppText
           variant="secondary"

@@ -29,10 +29,10 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ entry, terms, onOpen }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const { formatHeading } = useDateFormatter();
   const { colors } = useTheme();
   const snippet = buildSnippet(entry.text, terms);
-  const subtitle = entry.date ? formatDate(entry.date, 'full') : t('search.unusedMarker');
+  const subtitle = entry.date ? formatHeading(entry.date, 'full') : t('search.unusedMarker');
 
   return (
     <Touchable

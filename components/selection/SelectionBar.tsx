@@ -72,13 +72,13 @@ interface RangeBarProps {
 function RangeBar({ range, onTitlePress }: RangeBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatRange } = useDateFormatter();
+  const { formatHeading, formatRange } = useDateFormatter();
   const year = useVisibleYear();
   const date = range.start;
   const isSingleDay = date === range.end;
   const isSingleMonth = date.slice(0, 7) === range.end.slice(0, 7);
   const dayStyle =
-    formatDate(date, 'weekdayDayMonth').length > MAX_TITLE_LENGTH
+    formatHeading(date, 'weekdayDayMonth').length > MAX_TITLE_LENGTH
       ? 'weekdayDayMonthShort'
       : 'weekdayDayMonth';
   const isQuickLookOpen = useViewStore((state) => state.quickLookDate !== null);
@@ -88,7 +88,7 @@ function RangeBar({ range, onTitlePress }: RangeBarProps): ReactElement {
     <BarLayout
       title={
         isSingleDay
-          ? formatDate(date, getYear(date) === year ? dayStyle : 'fullShort')
+          ? formatHeading(date, getYear(date) === year ? dayStyle : 'fullShort')
           : formatRange(range, { impliedYear: year, monthWidth: isSingleMonth ? 'long' : 'short' })
       }
       subtitle={isSingleDay ? <DaySummary date={date} /> : <RangeSummary range={range} />}

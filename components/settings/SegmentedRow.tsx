@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SingleChoiceProps } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
-import { ControlRow } from './ControlRow';
+import { ControlRow } from '@/components/ui/ControlRow';
 
 export function SegmentedRow<Value>(props: SingleChoiceProps<Value>): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { HEAT_COLORS } from '@/constants/theme';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 
-import { ControlRow } from './ControlRow';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { SegmentedRow } from './SegmentedRow';
 
 const DENSITIES = ['compact', 'comfortable'] as const;

@@ -20,7 +20,12 @@ export function SelectionOverlay({ year, geometry }: SelectionOverlayProps): Rea
   const selection = useSelectionStore((state) => state.selection);
   if (!selection) return null;
 
-  const paint = { borderColor: colors.accent, backgroundColor: colors.selection };
+  const paint = {
+    borderColor: colors.accent,
+    backgroundColor: colors.selection,
+    // The halo separates the ring from a heat tint of the same hue.
+    boxShadow: `0 0 0 1.5px ${colors.background}`,
+  };
   return computeRangeFrames(selection, year, geometry, RING_OUTSET).map((frame, index) => (
     <View key={index} testID="selection" style={[styles.ring, frame, paint]} />
   ));

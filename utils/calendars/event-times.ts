@@ -23,18 +23,21 @@ export function formatTimesOnDate(
 /** The whole event's days and times, as a main and a secondary line. */
 export function describeEventTimes(
   { allDay, dates, startTime, endTime }: DeviceEvent,
-  { formatDate, formatRange, formatTime }: DateFormatter,
+  { formatDate, formatHeading, formatRange, formatTime }: DateFormatter,
   t: TFunction,
 ): [main: string, secondary: string] {
   const isSingleDay = dates.start === dates.end;
   if (allDay) {
-    const days = isSingleDay ? formatDate(dates.start, 'full') : formatRange(dates);
+    const days = isSingleDay ? formatHeading(dates.start, 'full') : formatRange(dates);
     return [days, t('calendars.allDay')];
   }
 
   const [start, end] = [formatTime(startTime), formatTime(endTime)];
   if (isSingleDay) {
-    return [formatDate(dates.start, 'full'), startTime === endTime ? start : `${start} – ${end}`];
+    return [
+      formatHeading(dates.start, 'full'),
+      startTime === endTime ? start : `${start} – ${end}`,
+    ];
   }
   const endDate = getLocalDate(new Date(endTime));
   return [

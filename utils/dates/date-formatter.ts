@@ -29,6 +29,8 @@ interface RangeOptions {
 export interface DateFormatter {
   readonly locale: string;
   readonly formatDate: (date: IsoDate, style: DateStyle) => string;
+  /** `formatDate` for the start of a line: Spanish, French and Italian weekdays are lowercase. */
+  readonly formatHeading: (date: IsoDate, style: DateStyle) => string;
   readonly formatRange: (range: DateRange, options?: RangeOptions) => string;
   /** `time` is in epoch milliseconds and is shown in the device's time zone. */
   readonly formatTime: (time: number) => string;
@@ -42,6 +44,10 @@ export interface DateFormatter {
 
 const SAMPLE_SUNDAY = '2023-01-01';
 
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Creating an `Intl.DateTimeFormat` is slow on Hermes, so each one is made on first use. */
 export function createDateFormatter(
   locale: string,
@@ -51,7 +57,7 @@ export function createDateFormatter(
     new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
   const formatAll = (dates: IsoDate[], options: Intl.DateTimeFormatOptions): string[] => {
     const format = createFormat(options);
-    return dates.map((date) => format.format(toUtcMidnight(date)));
+    return dates.map((date) => capitalize(format.format(toUtcMidnight(date))));
   };
 
   const uses24HourClock =
@@ -116,6 +122,7 @@ export function createDateFormatter(
     locale,
     uses24HourClock,
     formatDate,
+    formatHeading: (date, style) => capitalize(formatDate(date, style)),
     formatRange,
     formatTime,
     formatHour: (hour) => getTimeFormat(uses24HourClock).format(Date.UTC(2023, 0, 1, hour)),

@@ -57,7 +57,7 @@ function drawMonthHeaders(geometry: GridGeometry, { getMonthName }: DateFormatte
     // Spanish, French and Italian month names are lowercase except as a heading.
     const name = getMonthName(month, 'long');
     return {
-      text: name.charAt(0).toUpperCase() + name.slice(1),
+      text: name,
       x: (column + 0.5) * columnWidth,
       y: y + 14.5,
       fontSize: 11,

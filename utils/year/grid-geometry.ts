@@ -38,7 +38,7 @@ export function computeGridGeometry(pane: GridPane): GridGeometry {
   const fontSize = Math.min(
     MAX_FONT_SIZES[pane.density],
     rowHeight * 0.2 + 6.5,
-    columnWidth * (hasInitials ? 0.24 : 0.4),
+    columnWidth * (hasInitials ? 0.24 : 0.37),
   );
 
   return {

@@ -30,3 +30,9 @@ it('uses the Gregorian calendar where the locale prefers another', () => {
 
   expect(formatDate('2027-05-12', 'dayMonthYear')).toContain('2027');
 });
+
+it('capitalizes a French weekday that starts a line', () => {
+  const { formatHeading } = createDateFormatter('fr-FR', null);
+
+  expect(formatHeading('2027-05-12', 'weekdayDayMonth')).toBe('Mercredi 12 mai');
+});

@@ -4,11 +4,11 @@ import type { IsoDate } from '@/types/dates';
 import type { Theme } from '@/types/theme';
 import type { DayCell, GridGeometry, GridLayer, YearCells } from '@/types/year';
 
-import { memoize } from '../collections/memoize';
 
 import { createLayerBuilder } from './layer-builder';
 import { buildMarkerLayers } from './marker-layers';
 import { drawFoldedCorner, drawRoundedBox, drawStar } from './shapes';
+import { memoize } from '../collections/memoize';
 
 const DIMMED_OPACITY = 0.18;
 

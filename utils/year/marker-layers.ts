@@ -3,9 +3,6 @@ import type { MarkerStyle, MarkerType } from '@/types/markers';
 import type { Theme } from '@/types/theme';
 import type { CellMark, DayCell, GridGeometry, GridLayer, YearCells } from '@/types/year';
 
-import { memoize } from '../collections/memoize';
-import { getStrokeColor } from '../markers/marker-colors';
-
 import { createLayerBuilder, type Paint } from './layer-builder';
 import {
   drawDot,
@@ -15,6 +12,9 @@ import {
   drawRoundedBox,
   type Box,
 } from './shapes';
+import { memoize } from '../collections/memoize';
+import { getStrokeColor } from '../markers/marker-colors';
+
 
 const FILL_INSET = 2;
 const OUTLINE_SPACING = 2;

@@ -7,11 +7,11 @@ import type { Holiday } from '@/types/holidays';
 import type { DayMark, MarkerType } from '@/types/markers';
 import type { CellMark, DayCell, YearCells } from '@/types/year';
 
+import { computeYearHeat } from './heat';
 import { groupBy } from '../collections/group-by';
 import { formatIsoDate, getMonthLength, getWeekday } from '../dates/iso-date';
 import { getWeekNumber } from '../dates/week';
 
-import { computeYearHeat } from './heat';
 
 /** What is omitted is not drawn. */
 export interface YearContent {

@@ -12,9 +12,6 @@ import { useCalendars } from '@/hooks/calendars/use-calendars';
 import { useEvents } from '@/hooks/calendars/use-events';
 import type { DateRange } from '@/types/dates';
 
-const RETRY_LINE_HEIGHT = 28;
-const RETRY_HIT_SLOP = (MIN_TOUCH_SIZE - RETRY_LINE_HEIGHT) / 2;
-
 /** The permission banner, or the retry line after a failed query for `range`. */
 export function CalendarNotice({ range }: { readonly range: DateRange }): ReactElement | null {
   const { t } = useTranslation();
@@ -36,7 +33,7 @@ export function CalendarNotice({ range }: { readonly range: DateRange }): ReactE
   if (!haveCalendarsFailed && !haveEventsFailed) return null;
 
   return (
-    <Touchable hitSlop={RETRY_HIT_SLOP} onPress={refresh} style={styles.retryLine}>
+    <Touchable onPress={refresh} style={styles.retryLine}>
       <Icon name="alert-circle-outline" size={16} color="danger" />
       <AppText
         variant="secondary"
@@ -61,7 +58,7 @@ export function CalendarNotice({ range }: { readonly range: DateRange }): ReactE
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
   retryLine: {
-    minHeight: RETRY_LINE_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

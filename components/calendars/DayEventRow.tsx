@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
 import type { DeviceCalendar, DeviceEvent } from '@/types/calendars';
 import type { IsoDate } from '@/types/dates';
@@ -33,12 +33,16 @@ export function DayEventRow({ event, date, calendar }: DayEventRowProps): ReactE
       onPress={() => navigation.navigate('EventDetails', { event })}
       style={styles.row}
     >
-      <View style={dateFormatter.uses24HourClock ? styles.times : styles.wideTimes}>
-        <AppText variant="secondary" weight="medium">
+      <View style={styles.times}>
+        <AppText variant="secondary" weight="medium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {start}
         </AppText>
         {end !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {end}
           </AppText>
         )}
@@ -59,8 +63,7 @@ export function DayEventRow({ event, date, calendar }: DayEventRowProps): ReactE
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingVertical: 7 },
-  times: { minWidth: 54, paddingRight: SPACING.xs },
-  wideTimes: { minWidth: 68, paddingRight: SPACING.xs },
+  times: { width: 70, paddingRight: SPACING.xs },
   bar: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: RADII.round },
   texts: { flex: 1, paddingHorizontal: SPACING.md },
 });

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.xl },
   occasion: { minHeight: 42, flexDirection: 'row', alignItems: 'center' },
-  occasionIcon: { width: 70, paddingLeft: SPACING.sm },
+  occasionIcon: { width: 86, paddingLeft: SPACING.sm },
   note: { marginTop: SPACING.sm, padding: 14, borderRadius: RADII.card },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   actions: {

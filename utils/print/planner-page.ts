@@ -54,10 +54,8 @@ function drawMonthHeaders(geometry: GridGeometry, { getMonthName }: DateFormatte
   const texts = MONTHS.map((month, column) => {
     const paint = { key: 'months', color: LIGHT_COLORS.accent, opacity: 1 };
     builder.addShape(paint, { column, row: 0 }, shape);
-    // Spanish, French and Italian month names are lowercase except as a heading.
-    const name = getMonthName(month, 'long');
     return {
-      text: name,
+      text: getMonthName(month, 'long'),
       x: (column + 0.5) * columnWidth,
       y: y + 14.5,
       fontSize: 11,

@@ -6,10 +6,10 @@ import { createDemoRecords } from '@/dev/data/demo-records';
 import { createFakeScreenReader } from '@/dev/stand-ins/fake-feedback';
 import { toLocalTime } from '@/utils/dates/iso-date';
 
+import { pickDateTime } from '../support/TestDateTimePicker';
 import { buildMarkerType, buildMarks, buildNote } from '../support/builders';
 import { dragOverDays, longPressDay, swipeGrid, tapDay } from '../support/grid-gestures';
 import { pressButton, renderApp, returnToForeground } from '../support/render-app';
-import { pickDateTime } from '../support/TestDateTimePicker';
 
 const getSelectionTitle = () => screen.getByTestId('selection-title');
 const findYearTitle = (year) => screen.findByRole('button', { name: `${year}, choose a year` });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { SingleChoiceProps } from '@/components/ui/option';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-
 import { ControlRow } from '@/components/ui/ControlRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { SingleChoiceProps } from '@/components/ui/option';
+
 
 export function SegmentedRow<Value>(props: SingleChoiceProps<Value>): ReactElement {
   return (

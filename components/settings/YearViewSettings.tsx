@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorOption } from '@/components/ui/ColorOption';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { HEAT_COLORS } from '@/constants/theme';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 
-import { ControlRow } from '@/components/ui/ControlRow';
 import { SegmentedRow } from './SegmentedRow';
 
 const DENSITIES = ['compact', 'comfortable'] as const;

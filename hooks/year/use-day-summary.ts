@@ -16,7 +16,6 @@ import { useMarks } from '../markers/use-marks';
 import { useNote } from '../notes/use-notes';
 import { useWeekStart } from '../use-settings';
 import { useToday } from '../use-today';
-
 import { useDayContents } from './use-day-contents';
 
 const LOOKAHEAD_DAY_COUNT = 60;

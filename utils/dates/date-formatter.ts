@@ -1,9 +1,9 @@
 import { MONTHS, WEEKDAYS } from '@/constants/dates';
 import type { DateRange, IsoDate, Weekday } from '@/types/dates';
 
+import { addDays, formatIsoDate, getYear, toUtcMidnight } from './iso-date';
 import { memoize } from '../collections/memoize';
 
-import { addDays, formatIsoDate, getYear, toUtcMidnight } from './iso-date';
 
 const DATE_STYLES = {
   day: { day: 'numeric' },

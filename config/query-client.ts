@@ -4,8 +4,8 @@ import type { ParseKeys } from 'i18next';
 declare module '@tanstack/react-query' {
   interface Register {
     mutationMeta: {
-      /** Replaces the general failure message. Null when the caller shows the failure itself. */
-      errorMessageKey?: ParseKeys | null;
+      /** Replaces the general failure message. */
+      errorMessageKey?: ParseKeys;
     };
   }
 }
@@ -18,7 +18,7 @@ export function createQueryClient(showError: (messageKey: ParseKeys) => void): Q
   return new QueryClient({
     mutationCache: new MutationCache({
       onError: (_error, _variables, _context, { meta }) => {
-        if (meta?.errorMessageKey !== null) showError(meta?.errorMessageKey ?? 'common.saveFailed');
+        showError(meta?.errorMessageKey ?? 'common.saveFailed');
       },
     }),
     defaultOptions: {

@@ -4,18 +4,13 @@ import type { Scenario } from '@/dev/scenarios';
 import type { ReminderRequest } from '@/types/reminders';
 
 import { launchFirstTime, openApp, openTab, tapButton } from './support/app';
+import { chooseOption } from './support/markers';
 import { expect, test } from './support/test';
 import { openQuickLook } from './support/year-grid';
 
 async function openBirthdays(page: Page) {
   await openTab(page, 'More');
   await tapButton(page, /^Birthdays/);
-}
-
-async function chooseOption(page: Page, title: string, option: string) {
-  await tapButton(page, new RegExp(`^${title}`));
-  await page.getByRole('radio', { name: option }).tap();
-  await expect(page.getByRole('radio')).toHaveCount(0);
 }
 
 async function fillBirthdayForm(page: Page, name: string, month: string, day: string, year = '') {

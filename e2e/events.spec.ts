@@ -3,7 +3,7 @@ import { expect, test } from './support/test';
 import { longPressAt } from './support/touch';
 import { tapDay } from './support/year-grid';
 
-test('acceptance 9: a new event reaches the system calendar and the heatmap', async ({ page }) => {
+test('check 9: a new event reaches the system calendar and the heatmap', async ({ page }) => {
   await launchFirstTime(page, { today: '2025-01-10' });
   await tapDay(page, '06-17');
   await openTab(page, 'Week');

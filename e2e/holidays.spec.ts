@@ -29,7 +29,7 @@ test("shows a country's holidays on their dates", async ({ page }) => {
   await expect(page.getByTestId('quick-look')).toContainText('Corpus Christi');
 });
 
-test('shows the same holidays and their fetch date after a restart in airplane mode', async ({
+test('check 7: shows the same holidays and their fetch date after a restart in airplane mode', async ({
   page,
 }) => {
   await addHolidayCountry(page, 'Germany', 'Bavaria');

@@ -43,7 +43,9 @@ async function markVacation(page: Page, firstMonthDay: string, lastMonthDay: str
 test.describe('in 2025', () => {
   test.beforeEach(({ page }) => launchFirstTime(page, { today: '2025-06-02' }));
 
-  test('fills and counts the five days that a new marker is dragged over', async ({ page }) => {
+  test('check 4: fills and counts the five days that a new marker is dragged over', async ({
+    page,
+  }) => {
     await startMarker(page, 'Vacation');
     await page.getByRole('radio', { name: 'Fill' }).tap();
     await saveForm(page);
@@ -56,7 +58,7 @@ test.describe('in 2025', () => {
     await expectFigures(page, 'Vacation', ['5 days', '5 weekdays']);
   });
 
-  test('removes the mark when the marker is applied again', async ({ page }) => {
+  test('check 5: removes the mark when the marker is applied again', async ({ page }) => {
     await createMarker(page, 'Vacation');
     await markVacation(page, '08-04', '08-08');
     await tapButton(page, 'Deselect');
@@ -68,7 +70,7 @@ test.describe('in 2025', () => {
     await expectFigures(page, 'Vacation', ['4 days', '4 weekdays']);
   });
 
-  test('deletes a marker together with its ten marks', async ({ page }) => {
+  test('check 11: deletes a marker together with its ten marks', async ({ page }) => {
     await createMarker(page, 'Vacation');
     await markVacation(page, '08-04', '08-13');
     await openTab(page, 'Markers');

@@ -47,7 +47,7 @@ function getScrollOffset(page: Page, firstDate: string) {
     .evaluate((element) => Math.round(element.scrollTop));
 }
 
-test('acceptance 10: tapping 12 May in the year pane shows its week', async ({ page }) => {
+test('check 10: tapping 12 May in the year pane shows its week', async ({ page }) => {
   await page.setViewportSize(LANDSCAPE_PHONE);
   await openApp(page, { today: '2025-01-10' });
 

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 interface LeaveGuard {
   /** True while a back gesture, back button or Cancel waits for the user's answer. */
-  readonly isAsking: boolean;
+  readonly isConfirmationOpen: boolean;
   readonly confirmLeave: () => void;
   readonly cancelLeave: () => void;
   readonly leaveWithoutAsking: () => void;
@@ -20,7 +20,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirmationOpen: blockedAction !== null,
     confirmLeave: () => {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);

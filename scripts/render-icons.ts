@@ -4,18 +4,18 @@ import { readFileSync } from 'node:fs';
 
 import { findChromium } from './find-chromium';
 
-const NO_GROUND = '#ground { display: none }';
+const NO_BACKGROUND = '#background { display: none }';
 const ALL_WHITE = '#mark rect { fill: #fff }';
-const ROUNDED = '#ground { rx: 230px }';
+const ROUNDED = '#background { rx: 230px }';
 const scaleMark = (scale: number): string =>
   `#mark { transform-origin: center; transform: scale(${scale}) }`;
 
 // An adaptive icon keeps only the central 61% circle clear of the launcher's mask.
 const IMAGES = [
   { name: 'icon', size: 1024, css: '' },
-  { name: 'adaptive-icon', size: 1024, css: NO_GROUND + scaleMark(0.72) },
-  { name: 'monochrome-icon', size: 1024, css: NO_GROUND + ALL_WHITE + scaleMark(0.72) },
-  { name: 'notification-icon', size: 96, css: NO_GROUND + ALL_WHITE + scaleMark(1.45) },
+  { name: 'adaptive-icon', size: 1024, css: NO_BACKGROUND + scaleMark(0.72) },
+  { name: 'monochrome-icon', size: 1024, css: NO_BACKGROUND + ALL_WHITE + scaleMark(0.72) },
+  { name: 'notification-icon', size: 96, css: NO_BACKGROUND + ALL_WHITE + scaleMark(1.45) },
   { name: 'splash-icon', size: 512, css: ROUNDED },
   { name: 'logo', size: 240, css: ROUNDED },
 ];

@@ -2,8 +2,9 @@ import { create } from 'zustand';
 
 import type { DateRange, IsoDate } from '@/types/dates';
 import { createRange } from '@/utils/dates/date-range';
+import { getYear } from '@/utils/dates/iso-date';
 
-import { highlightMarker, showWeek } from './view-store';
+import { highlightMarker, openQuickLook, showWeek, showYear } from './view-store';
 
 interface SelectionState {
   readonly selection: DateRange | null;
@@ -31,6 +32,12 @@ export function toggleDaySelection(date: IsoDate): void {
   const { selection } = useSelectionStore.getState();
   if (selection?.start === date && selection.end === date) clearSelection();
   else selectRange(createRange(date));
+}
+
+export function selectAndOpenDay(date: IsoDate): void {
+  showYear(getYear(date));
+  selectRange(createRange(date));
+  openQuickLook(date);
 }
 
 export function clearSelection(): void {

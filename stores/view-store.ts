@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { IsoDate } from '@/types/dates';
+import { isSupportedDate } from '@/utils/dates/date-range';
 import { toSupportedYear } from '@/utils/dates/iso-date';
 
 interface ViewState {
@@ -29,7 +30,7 @@ export function showWeek(weekDate: IsoDate): void {
 }
 
 export function openQuickLook(quickLookDate: IsoDate): void {
-  useViewStore.setState({ quickLookDate });
+  if (isSupportedDate(quickLookDate)) useViewStore.setState({ quickLookDate });
 }
 
 export function closeQuickLook(): void {

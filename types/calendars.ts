@@ -25,6 +25,8 @@ export interface DeviceEvent {
   readonly startTime: number;
   /** Epoch milliseconds, exclusive. */
   readonly endTime: number;
+  /** Differs after a time zone change, so that views memoized on the event are recomputed. */
+  readonly timeZoneOffset: number;
   /** The local days that the event touches. */
   readonly dates: DateRange;
 }

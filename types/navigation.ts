@@ -45,7 +45,6 @@ export type RootStackParams = {
 };
 
 declare global {
-   
   namespace ReactNavigation {
     interface RootParamList extends RootStackParams, MarkersStackParams, MoreStackParams {}
   }

@@ -4,7 +4,7 @@ import { createFakeReminderScheduler } from '@/dev/stand-ins/fake-reminder-sched
 
 import { buildBirthday } from '../support/builders';
 import { createFakePrinter } from '../support/fake-output';
-import { createObservableSource } from '../support/holiday-screen';
+import { createHolidaySpy } from '../support/holiday-screen';
 import { buildHolidayCountry } from '../support/holidays';
 import { openTab, pressButton, renderApp } from '../support/render-app';
 import { createStandInOptions } from '../support/test-services';
@@ -59,7 +59,6 @@ it('switches texts and dates without leaving Settings', async () => {
 it('reschedules a pending reminder in the new language', async () => {
   const reminderScheduler = createFakeReminderScheduler(createStandInOptions());
   const schedule = jest.spyOn(reminderScheduler, 'schedule');
-  const prepareChannel = jest.spyOn(reminderScheduler, 'prepareChannel');
   const birthdays = [buildBirthday({ reminder: '7d' })];
   await renderApp({ records: { birthdays }, services: { reminderScheduler } });
   await waitFor(() => expect(schedule).toHaveBeenCalled());
@@ -74,11 +73,23 @@ it('reschedules a pending reminder in the new language', async () => {
       }),
     ),
   );
-  expect(prepareChannel).toHaveBeenLastCalledWith('Recordatorios de cumpleaños');
+});
+
+it('renames the notification channel in the new language', async () => {
+  const reminderScheduler = createFakeReminderScheduler(createStandInOptions());
+  const prepareChannel = jest.spyOn(reminderScheduler, 'prepareChannel');
+  const birthdays = [buildBirthday({ reminder: '7d' })];
+  await renderApp({ records: { birthdays }, services: { reminderScheduler } });
+
+  await switchLanguage('Español');
+
+  await waitFor(() =>
+    expect(prepareChannel).toHaveBeenLastCalledWith('Recordatorios de cumpleaños'),
+  );
 });
 
 it('requests the holidays again in the new language', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   const holidayCountries = [buildHolidayCountry()];
   const listRequests = () => holidaySource.listHolidays.mock.calls.map(([request]) => request);
   await renderApp({ records: { holidayCountries }, services: { holidaySource } });

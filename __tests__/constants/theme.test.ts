@@ -17,15 +17,15 @@ function computeLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function computeContrast(text, ground, tint = ground, tintOpacity = 0) {
-  const tintedGround = parseChannels(ground).map(
+function computeContrast(text, background, tint = background, tintOpacity = 0) {
+  const tintedBackground = parseChannels(background).map(
     (channel, index) => channel + (parseChannels(tint)[index] - channel) * tintOpacity,
   );
-  const luminances = [computeLuminance(parseChannels(text)), computeLuminance(tintedGround)];
+  const luminances = [computeLuminance(parseChannels(text)), computeLuminance(tintedBackground)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const GROUNDS = [
+const BACKGROUNDS = [
   'background',
   'groupedBackground',
   'surface',
@@ -35,7 +35,7 @@ const GROUNDS = [
 ];
 const TEXT_PAIRS = [
   ...['text', 'secondaryText', 'accent', 'danger'].flatMap((text) =>
-    GROUNDS.map((ground) => [text, ground]),
+    BACKGROUNDS.map((background) => [text, background]),
   ),
   ['text', 'selectedControl'],
   ['onAccent', 'accent'],
@@ -48,8 +48,10 @@ describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('the %s theme', (_name, colors) => {
-  it.each(TEXT_PAIRS)('keeps %s readable on %s', (text, ground) => {
-    expect(computeContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  it.each(TEXT_PAIRS)('keeps %s readable on %s', (text, background) => {
+    expect(computeContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   it.each(['gridText', 'holidayOnHeat'])('keeps %s readable on the strongest heat', (text) => {

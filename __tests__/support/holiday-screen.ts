@@ -7,7 +7,7 @@ import { openTab, pressButton, renderApp } from './render-app';
 import { createStandInOptions } from './test-services';
 
 /** The fake source, with functions that a test can inspect and make fail. */
-export function createObservableSource() {
+export function createHolidaySpy() {
   const source = createFakeHolidaySource(createStandInOptions());
   return {
     listCountryCodes: jest.fn(source.listCountryCodes),

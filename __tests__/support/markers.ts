@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { MAX_DATE, MIN_DATE } from '@/constants/dates';
+import { SUPPORTED_DATES } from '@/constants/dates';
 import type { Database } from '@/lib/database/database';
 import { listMarks } from '@/lib/database/mark-repository';
 import { selectRange } from '@/stores/selection-store';
@@ -16,7 +16,7 @@ export const BAVARIA = {
 };
 
 export function listAllMarks(database: Database) {
-  return listMarks(database, { start: MIN_DATE, end: MAX_DATE });
+  return listMarks(database, SUPPORTED_DATES);
 }
 
 export async function selectDays(start: string, end = start) {

@@ -53,6 +53,10 @@ export async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
+export async function typeText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
 export async function openTab(name: string) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
   // The tab navigator sets state on a timer after the switch.

@@ -23,7 +23,6 @@ import { PrintScreen } from '../screens/PrintScreen';
 import { RepeatFormScreen } from '../screens/RepeatFormScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 
-
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {

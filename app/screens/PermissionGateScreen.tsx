@@ -39,7 +39,7 @@ export function PermissionGateScreen(): ReactElement {
   const [isRequesting, setIsRequesting] = useState(false);
   const size = Math.min(MAX_ILLUSTRATION_SIZE, width * 0.78, height * (isShort ? 0.62 : 0.36));
 
-  async function passGate(): Promise<void> {
+  async function requestAccessAndContinue(): Promise<void> {
     setIsRequesting(true);
     await requestPermission();
     updateSettings({ hasPassedPermissionGate: true });
@@ -58,7 +58,11 @@ export function PermissionGateScreen(): ReactElement {
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        <Button label={t('startup.gate.continue')} isBusy={isRequesting} onPress={passGate} />
+        <Button
+          label={t('startup.gate.continue')}
+          isBusy={isRequesting}
+          onPress={requestAccessAndContinue}
+        />
       </View>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { WeekPane } from '@/components/week/WeekPane';
 export function WeekScreen(): ReactElement {
   return (
     <Screen background="background">
-      <WeekPane hasNotice />
+      <WeekPane hasPermissionBanner />
     </Screen>
   );
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { MAX_BACKUP_MEGABYTES } from '@/constants/backup';
 import { SPACING } from '@/constants/theme';
 import type { BackupProblem } from '@/types/backup';
-
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Dialog, dialogStyles } from '../ui/Dialog';
 
 interface BackupProblemDialogProps {
   readonly operation: 'export' | 'restore';

@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/theme';
 import { useExportBackup } from '@/hooks/backup/use-export-backup';
 import { useDateFormatter } from '@/hooks/use-locale';
@@ -9,10 +13,6 @@ import { useSettings } from '@/hooks/use-settings';
 import { describeBackupTime } from '@/utils/backup/describe-backup-time';
 
 import { BackupProblemDialog } from './BackupProblemDialog';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
-import { Section } from '../ui/Section';
 
 export function ExportSection(): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { RECORD_KINDS } from '@/constants/backup';
 import { SPACING } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import type { RecordCounts } from '@/types/backup';
-
-import { AppText } from '../ui/AppText';
 
 interface RecordCountTableProps {
   readonly storedCounts: RecordCounts;

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
 import type { Backup, RecordCounts } from '@/types/backup';
@@ -9,9 +12,6 @@ import { countRecords } from '@/utils/backup/backup-file';
 import { describeBackupTime } from '@/utils/backup/describe-backup-time';
 
 import { RecordCountTable } from './RecordCountTable';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Dialog, dialogStyles } from '../ui/Dialog';
 
 interface RestoreDialogProps {
   readonly backup: Backup;

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
 import { useImportBackup } from '@/hooks/backup/use-import-backup';
 import { usePickBackup } from '@/hooks/backup/use-pick-backup';
 import { useTheme } from '@/hooks/use-theme';
 
 import { BackupProblemDialog } from './BackupProblemDialog';
 import { RestoreDialog } from './RestoreDialog';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
 
 export function RestoreSection(): ReactElement {
   const { t } = useTranslation();

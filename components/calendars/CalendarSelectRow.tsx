@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectRow } from '@/components/ui/SelectRow';
 import { useCalendars } from '@/hooks/calendars/use-calendars';
-import { getCalendarTitle } from '@/utils/calendars/event-title';
+import { getCalendarTitle } from '@/utils/calendars/titles';
 
 import { CalendarDot } from './CalendarDot';
 

@@ -11,7 +11,7 @@ import { useCalendars } from '@/hooks/calendars/use-calendars';
 import { useDefaultCalendar } from '@/hooks/calendars/use-create-event';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { groupCalendarsBySource } from '@/utils/calendars/calendar-choice';
-import { getCalendarTitle } from '@/utils/calendars/event-title';
+import { getCalendarTitle } from '@/utils/calendars/titles';
 
 import { CalendarDot } from './CalendarDot';
 import { CalendarSelectRow } from './CalendarSelectRow';

@@ -11,7 +11,7 @@ import { useDateFormatter } from '@/hooks/use-locale';
 import type { DeviceCalendar, DeviceEvent } from '@/types/calendars';
 import type { IsoDate } from '@/types/dates';
 import { formatTimesOnDate } from '@/utils/calendars/event-times';
-import { getCalendarTitle, getEventTitle } from '@/utils/calendars/event-title';
+import { getCalendarTitle, getEventTitle } from '@/utils/calendars/titles';
 
 interface DayEventRowProps {
   readonly event: DeviceEvent;

@@ -11,7 +11,7 @@ import { useCalendars } from '@/hooks/calendars/use-calendars';
 import { useDateFormatter } from '@/hooks/use-locale';
 import type { DeviceEvent } from '@/types/calendars';
 import { describeEventTimes } from '@/utils/calendars/event-times';
-import { getCalendarTitle, getEventTitle } from '@/utils/calendars/event-title';
+import { getCalendarTitle, getEventTitle } from '@/utils/calendars/titles';
 
 export function EventDetails({ event }: { readonly event: DeviceEvent }): ReactElement {
   const { t } = useTranslation();

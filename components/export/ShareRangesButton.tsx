@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { useShareRanges } from '@/hooks/export/use-share-ranges';
 import type { MarkerType } from '@/types/markers';
-
-import { IconButton } from '../ui/IconButton';
 
 interface ShareRangesButtonProps {
   readonly marker: MarkerType;

@@ -55,7 +55,7 @@ export function CustomHolidayForm({ initialHoliday }: CustomHolidayFormProps): R
     { date: formatDate(date.value, 'dayMonth'), year: getYear(date.value) },
   );
 
-  async function saveAndShow(fields: Omit<CustomHoliday, 'id'>): Promise<void> {
+  async function submitHoliday(fields: Omit<CustomHoliday, 'id'>): Promise<void> {
     const savedHoliday = { ...fields, id: holiday?.id ?? createId() };
     await saveHoliday(savedHoliday);
     if (!occursInYear(savedHoliday, visibleYear)) showYear(getYear(savedHoliday.date));
@@ -65,7 +65,7 @@ export function CustomHolidayForm({ initialHoliday }: CustomHolidayFormProps): R
     <FormScreen
       title={t(holiday ? 'holidays.form.editTitle' : 'holidays.form.newTitle')}
       form={form}
-      onSubmit={saveAndShow}
+      onSubmit={submitHoliday}
       deleteAction={
         holiday
           ? { label: t('holidays.form.delete'), onDelete: () => deleteHoliday(holiday) }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useIsOnline } from '@/hooks/holidays/use-holiday-status';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 export function LocationListError({ onRetry }: { readonly onRetry: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -16,6 +16,7 @@ import { SPACING } from '@/constants/theme';
 import { useSaveNote } from '@/hooks/notes/use-notes';
 import { useLocale } from '@/hooks/use-locale';
 import type { IsoDate } from '@/types/dates';
+import { countCharacters } from '@/utils/locale/count-characters';
 import { noteTextSchema } from '@/utils/notes/note-schema';
 
 const formSchema = z.object({ text: noteTextSchema });
@@ -32,8 +33,9 @@ export function DayNoteForm({ date, initialText }: DayNoteFormProps): ReactEleme
   const saveNote = useSaveNote(date);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { text: initialText } });
   const { value, onChange } = useController({ control: form.control, name: 'text' }).field;
+  const length = countCharacters(value);
   // `maxLength` would silently cut pasted text, so the limit is a message instead.
-  const isTooLong = value.length > NOTE_LENGTH_LIMIT;
+  const isTooLong = length > NOTE_LENGTH_LIMIT;
 
   return (
     <FormScreen
@@ -55,13 +57,13 @@ export function DayNoteForm({ date, initialText }: DayNoteFormProps): ReactEleme
               style={styles.input}
             />
           </Card>
-          {value.length >= COUNTER_THRESHOLD && (
+          {length >= COUNTER_THRESHOLD && (
             <View style={styles.footer}>
               <AppText role="alert" variant="secondary" color="danger" style={styles.fill}>
                 {isTooLong && t('notes.tooLong', { max: NOTE_LENGTH_LIMIT })}
               </AppText>
               <AppText variant="secondary" color={isTooLong ? 'danger' : 'secondaryText'}>
-                {formatNumber(value.length)}/{formatNumber(NOTE_LENGTH_LIMIT)}
+                {formatNumber(length)}/{formatNumber(NOTE_LENGTH_LIMIT)}
               </AppText>
             </View>
           )}

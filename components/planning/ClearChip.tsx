@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { MarkerSwatch } from '@/components/markers/MarkerSwatch';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
@@ -36,18 +35,7 @@ export function ClearChip({ markers, onClear }: ClearChipProps): ReactElement {
         onPress={() => (onlyMarker ? onClear(onlyMarker) : setIsChoosing(true))}
       />
       {isChoosing && (
-        <Dialog
-          title={t('planning.clear.title')}
-          onClose={() => setIsChoosing(false)}
-          actions={
-            <Button
-              variant="neutral"
-              label={t('common.cancel')}
-              onPress={() => setIsChoosing(false)}
-              style={dialogStyles.action}
-            />
-          }
-        >
+        <Dialog title={t('planning.clear.title')} onClose={() => setIsChoosing(false)}>
           <ScrollView style={dialogStyles.rows}>
             <ListRow
               title={t('planning.clear.allMarkers')}

@@ -12,10 +12,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectRow } from '@/components/ui/SelectRow';
+import { useHolidayYearSync } from '@/hooks/holidays/use-holiday-sync';
 import { useMarkActions } from '@/hooks/markers/use-mark-actions';
 import { useDateFormatter } from '@/hooks/use-locale';
 import type { DateRange } from '@/types/dates';
 import type { MarkerType } from '@/types/markers';
+import { createRange, listYears } from '@/utils/dates/date-range';
 import { getLastWritableDate } from '@/utils/markers/write-range';
 import {
   createRepeatSchema,
@@ -48,6 +50,8 @@ export function RepeatForm({ range, markers, initialMarker }: RepeatFormProps): 
   const { field: endDate, fieldState } = useController({ control, name: 'endDate' });
   const rule = schema.safeParse(useWatch({ control })).data;
   const marker = markers.find(({ id }) => id === markerTypeId.value) ?? initialMarker;
+  // A limit in working days needs the holidays of every year that the repeat reaches.
+  useHolidayYearSync(listYears(createRange(range.start, endDate.value)));
 
   return (
     <FormScreen

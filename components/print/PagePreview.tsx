@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
+import { Text } from 'react-native-svg';
 
+import { LoadingState } from '@/components/ui/LoadingState';
+import { GridPaths } from '@/components/year/GridPaths';
 import { FONTS, LIGHT_COLORS, RADII } from '@/constants/theme';
 import type { PaperSize, PlannerPage } from '@/types/print';
 import { simplifyForPreview } from '@/utils/print/preview-drawing';
-
-import { LoadingState } from '../ui/LoadingState';
 
 interface PagePreviewProps {
   readonly page: PlannerPage | undefined;
@@ -31,18 +31,7 @@ export function PagePreview({ page, paperSize }: PagePreviewProps): ReactElement
 function PageDrawing({ page }: { readonly page: PlannerPage }): ReactElement {
   const { layers, texts } = useMemo(() => simplifyForPreview(page), [page]);
   return (
-    <Svg width="100%" height="100%" viewBox={page.viewBox}>
-      {layers.map(({ key, path, color, opacity, strokeWidth }) => (
-        <Path
-          key={key}
-          d={path}
-          fill={strokeWidth === undefined ? color : 'none'}
-          fillOpacity={opacity}
-          stroke={strokeWidth === undefined ? 'none' : color}
-          strokeOpacity={opacity}
-          strokeWidth={strokeWidth}
-        />
-      ))}
+    <GridPaths layers={layers} viewBox={page.viewBox}>
       {texts.map(({ text, x, y, fontSize, color, anchor }) => (
         <Text
           key={text}
@@ -56,7 +45,7 @@ function PageDrawing({ page }: { readonly page: PlannerPage }): ReactElement {
           {text}
         </Text>
       ))}
-    </Svg>
+    </GridPaths>
   );
 }
 

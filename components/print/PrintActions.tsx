@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { usePrintOutput } from '@/hooks/print/use-print-output';
 import type { PaperSize, PlannerPage } from '@/types/print';
-
-import { Button } from '../ui/Button';
 
 interface PrintActionsProps {
   readonly year: number;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayEventList } from '@/components/calendars/DayEventList';
+import { EventRetryLine } from '@/components/calendars/EventRetryLine';
 import { DayMarkerChips } from '@/components/markers/DayMarkerChips';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -14,11 +15,12 @@ import { Snackbar } from '@/components/ui/Snackbar';
 import { RADII, SPACING } from '@/constants/theme';
 import { useNote } from '@/hooks/notes/use-notes';
 import { useTheme } from '@/hooks/use-theme';
-import { useDayContents } from '@/hooks/year/use-day-contents';
+import { useDayContents, useIsDayEmpty } from '@/hooks/year/use-day-contents';
 import { closeQuickLook, showWeek } from '@/stores/view-store';
 import type { IsoDate } from '@/types/dates';
 import type { ColorToken } from '@/types/theme';
 import { describeBirthday } from '@/utils/birthdays/describe-birthday';
+import { createRange } from '@/utils/dates/date-range';
 
 import { QuickLookHeader } from './QuickLookHeader';
 
@@ -46,7 +48,8 @@ export function QuickLookContent({ date }: { readonly date: IsoDate }): ReactEle
   const { colors } = useTheme();
   const navigation = useNavigation();
   const note = useNote(date);
-  const { holidays, birthdays, hasNote, isEmpty } = useDayContents(date);
+  const { holidays, birthdays, hasNote } = useDayContents(date);
+  const isEmpty = useIsDayEmpty(date);
 
   function openWeek(): void {
     closeQuickLook();
@@ -57,6 +60,7 @@ export function QuickLookContent({ date }: { readonly date: IsoDate }): ReactEle
   return (
     <>
       <QuickLookHeader date={date} />
+      <EventRetryLine range={createRange(date)} />
       <View style={styles.fill}>
         <BottomSheetScrollView contentContainerStyle={styles.content}>
           <DayMarkerChips date={date} />

@@ -9,18 +9,10 @@ import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
 import { useWeekStart } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
-import { selectRange } from '@/stores/selection-store';
-import { openQuickLook, showYear } from '@/stores/view-store';
+import { selectAndOpenDay } from '@/stores/selection-store';
 import type { IsoDate } from '@/types/dates';
-import { createRange } from '@/utils/dates/date-range';
 import { addDays, countDaysBetween, getYear } from '@/utils/dates/iso-date';
 import { getWeekNumber } from '@/utils/dates/week';
-
-function moveToDate(date: IsoDate): void {
-  openQuickLook(date);
-  selectRange(createRange(date));
-  showYear(getYear(date));
-}
 
 export function QuickLookHeader({ date }: { readonly date: IsoDate }): ReactElement {
   const { t } = useTranslation();
@@ -53,14 +45,14 @@ export function QuickLookHeader({ date }: { readonly date: IsoDate }): ReactElem
         icon="chevron-left"
         label={t('quickLook.previousDay')}
         disabled={date <= MIN_DATE}
-        onPress={() => moveToDate(addDays(date, -1))}
+        onPress={() => selectAndOpenDay(addDays(date, -1))}
       />
       <IconButton
         variant="tonal"
         icon="chevron-right"
         label={t('quickLook.nextDay')}
         disabled={date >= MAX_DATE}
-        onPress={() => moveToDate(addDays(date, 1))}
+        onPress={() => selectAndOpenDay(addDays(date, 1))}
       />
     </View>
   );

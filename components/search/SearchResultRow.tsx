@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { MarkerSwatch } from '@/components/markers/MarkerSwatch';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { MARKER_COLORS, SPACING } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import type { SearchEntry } from '@/types/search';
 import { buildSnippet } from '@/utils/search/snippet';
-
-import { MarkerSwatch } from '../markers/MarkerSwatch';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 const ICONS = {
   birthdays: { name: 'cake-variant-outline', color: 'birthday' },

@@ -2,6 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { CardItem } from '@/components/ui/CardItem';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { screenStyles } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useOpenResult } from '@/hooks/search/use-open-result';
 import type { SearchEntry, SearchIndex, SearchKind } from '@/types/search';
@@ -13,11 +18,6 @@ import {
 } from '@/utils/search/search-results';
 
 import { SearchResultRow } from './SearchResultRow';
-import { CardItem } from '../ui/CardItem';
-import { EmptyState } from '../ui/EmptyState';
-import { screenStyles } from '../ui/Screen';
-import { SectionTitle } from '../ui/Section';
-import { TextButton } from '../ui/TextButton';
 
 interface SearchResultsProps {
   readonly index: SearchIndex;

@@ -4,7 +4,6 @@ import { ControlRow } from '@/components/ui/ControlRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { SingleChoiceProps } from '@/components/ui/option';
 
-
 export function SegmentedRow<Value>(props: SingleChoiceProps<Value>): ReactElement {
   return (
     <ControlRow title={props.title}>

@@ -50,11 +50,15 @@ function buildIllustrationCells(): YearCells {
         .map((date) => ({ id: date, markerTypeId: color, date, isHalfDay: false })),
     ),
   });
-  // An arbitrary, repeatable scatter of busy days.
+  // An arbitrary, repeatable distribution of busy days.
   return cells.map((monthCells) =>
     monthCells.map((cell) => {
-      const scatter = (cell.row * cell.row * 7 + cell.column * 31 + cell.row * cell.column) % 23;
-      return { ...cell, heatLevel: cell.isShaded || scatter > HEAT_LEVEL_COUNT ? 0 : scatter };
+      const pseudorandomLevel =
+        (cell.row * cell.row * 7 + cell.column * 31 + cell.row * cell.column) % 23;
+      return {
+        ...cell,
+        heatLevel: cell.isShaded || pseudorandomLevel > HEAT_LEVEL_COUNT ? 0 : pseudorandomLevel,
+      };
     }),
   );
 }

@@ -20,7 +20,7 @@ export function DeleteRow({ label, confirmation, onDelete }: DeleteAction): Reac
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function deleteNow(): void {
+  function runDeletion(): void {
     setIsConfirming(false);
     void onDelete();
   }
@@ -28,7 +28,7 @@ export function DeleteRow({ label, confirmation, onDelete }: DeleteAction): Reac
   return (
     <Card>
       <Touchable
-        onPress={confirmation ? () => setIsConfirming(true) : deleteNow}
+        onPress={confirmation ? () => setIsConfirming(true) : runDeletion}
         style={styles.row}
       >
         <AppText variant="row" color="danger">
@@ -39,7 +39,7 @@ export function DeleteRow({ label, confirmation, onDelete }: DeleteAction): Reac
         <ConfirmDialog
           {...confirmation}
           confirmLabel={t('common.delete')}
-          onConfirm={deleteNow}
+          onConfirm={runDeletion}
           onCancel={() => setIsConfirming(false)}
         />
       )}

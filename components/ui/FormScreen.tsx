@@ -99,7 +99,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       ) : (
         children
       )}
-      {leaveGuard.isAsking && (
+      {leaveGuard.isConfirmationOpen && (
         <ConfirmDialog
           title={t('common.discardTitle')}
           message={t('common.discardMessage')}

@@ -6,6 +6,7 @@ import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { countCharacters } from '@/utils/locale/count-characters';
 
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -38,7 +39,7 @@ export function FormTextField<Input extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const length = String(value).length;
+  const length = countCharacters(value);
 
   return (
     <View style={styles.field}>
@@ -49,18 +50,20 @@ export function FormTextField<Input extends FieldValues, Output>({
           </AppText>
         )}
         <View style={hasInlineLabel ? styles.inlineField : styles.wideField}>
-        {hasInlineLabel && <View style={[styles.inlineFrame, { backgroundColor: colors.control }]} />}
-        <AppTextInput
-          {...inputProps}
-          ref={ref}
-          aria-label={label}
-          value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          enterKeyHint="done"
-          selectTextOnFocus={hasInlineLabel}
-          style={hasInlineLabel && styles.inlineInput}
-        />
+          {hasInlineLabel && (
+            <View style={[styles.inlineFrame, { backgroundColor: colors.control }]} />
+          )}
+          <AppTextInput
+            {...inputProps}
+            ref={ref}
+            aria-label={label}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            enterKeyHint="done"
+            selectTextOnFocus={hasInlineLabel}
+            style={hasInlineLabel && styles.inlineInput}
+          />
         </View>
         {lengthLimit !== undefined && (
           <AppText variant="secondary" color={length > lengthLimit ? 'danger' : 'secondaryText'}>
@@ -83,7 +86,13 @@ const styles = StyleSheet.create({
   label: { flex: 1, paddingVertical: SPACING.sm },
   wideField: { flex: 1, flexDirection: 'row' },
   inlineField: { width: 100, flexDirection: 'row' },
-  inlineFrame: { position: 'absolute', top: 5, bottom: 5, width: '100%', borderRadius: RADII.control },
+  inlineFrame: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    width: '100%',
+    borderRadius: RADII.control,
+  },
   inlineInput: { zIndex: 1, textAlign: 'center' },
   error: { paddingBottom: SPACING.md },
 });

@@ -20,7 +20,7 @@ import type { ColorToken } from '@/types/theme';
 import { describeBirthday } from '@/utils/birthdays/describe-birthday';
 import { sortEvents } from '@/utils/calendars/event-order';
 import { describeEventTimes } from '@/utils/calendars/event-times';
-import { getEventTitle } from '@/utils/calendars/event-title';
+import { getEventTitle } from '@/utils/calendars/titles';
 import { createRange } from '@/utils/dates/date-range';
 import { addDays } from '@/utils/dates/iso-date';
 import { computeAllDayLayout } from '@/utils/week/all-day-layout';

@@ -14,10 +14,9 @@ import { useDayAnnotations, type DayAnnotations } from '@/hooks/week/use-day-ann
 import { useSelectionStore } from '@/stores/selection-store';
 import { openQuickLook } from '@/stores/view-store';
 import type { DateRange } from '@/types/dates';
-import { containsDate } from '@/utils/dates/date-range';
+import { containsDate, isSupportedDate } from '@/utils/dates/date-range';
 import { getWeekday, parseIsoDate } from '@/utils/dates/iso-date';
 import { GUTTER_WIDTH } from '@/utils/week/week-geometry';
-import { isSupportedDate } from '@/utils/week/week-pages';
 
 const MARKER_SLOT_COUNT = 3;
 const SWATCH_SIZE = 11;

@@ -10,7 +10,7 @@ import type { DeviceEvent } from '@/types/calendars';
 import type { IsoDate } from '@/types/dates';
 import type { EventColors } from '@/utils/calendars/event-colors';
 import { describeEventTimes } from '@/utils/calendars/event-times';
-import { getEventTitle } from '@/utils/calendars/event-title';
+import { getEventTitle } from '@/utils/calendars/titles';
 import type { DayBlock } from '@/utils/week/day-layout';
 import { getMinuteOffset } from '@/utils/week/week-geometry';
 

@@ -12,7 +12,7 @@ import { openQuickLook } from '@/stores/view-store';
 import type { DeviceEvent } from '@/types/calendars';
 import type { DateRange, IsoDate } from '@/types/dates';
 import { MINUTES_PER_HOUR } from '@/utils/calendars/wall-clock';
-import { containsDate, listDates } from '@/utils/dates/date-range';
+import { containsDate, listDates, isSupportedDate } from '@/utils/dates/date-range';
 import { countDaysBetween } from '@/utils/dates/iso-date';
 import { isWeekend } from '@/utils/dates/week';
 import { computeDayLayout, findBlockAt } from '@/utils/week/day-layout';
@@ -22,7 +22,6 @@ import {
   GUTTER_WIDTH,
   type WeekGeometry,
 } from '@/utils/week/week-geometry';
-import { isSupportedDate } from '@/utils/week/week-pages';
 
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { EventBlock } from './EventBlock';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { CalendarNotice } from '@/components/calendars/CalendarNotice';
+import { EventRetryLine } from '@/components/calendars/EventRetryLine';
 import { useCreationErrorKey } from '@/hooks/calendars/use-create-event';
 import { useToday } from '@/hooks/use-today';
 import { useDisplayedWeekDate } from '@/hooks/week/use-displayed-week';
@@ -17,12 +18,12 @@ import { WeekHeader } from './WeekHeader';
 import { WeekPager } from './WeekPager';
 
 interface WeekPaneProps {
-  /** False in the split view, where the year pane shows the calendar notice. */
-  readonly hasNotice?: boolean;
+  /** False in the split view, where the year pane shows it. */
+  readonly hasPermissionBanner?: boolean;
 }
 
 /** The week with its header; fills the Week tab or the right pane of the split view. */
-export function WeekPane({ hasNotice = false }: WeekPaneProps): ReactElement {
+export function WeekPane({ hasPermissionBanner = false }: WeekPaneProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -52,7 +53,7 @@ export function WeekPane({ hasNotice = false }: WeekPaneProps): ReactElement {
         creationError={creationErrorKey && t(creationErrorKey)}
         onCreateEvent={openFormOnSelectedDay}
       />
-      {hasNotice && <CalendarNotice range={week} />}
+      {hasPermissionBanner ? <CalendarNotice range={week} /> : <EventRetryLine range={week} />}
       <View
         testID="week-pages"
         style={styles.fill}

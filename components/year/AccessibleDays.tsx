@@ -4,10 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-today';
-import { selectRange, toggleDaySelection, useSelectionStore } from '@/stores/selection-store';
-import { openQuickLook } from '@/stores/view-store';
+import { selectAndOpenDay, toggleDaySelection, useSelectionStore } from '@/stores/selection-store';
 import type { DayCell, GridGeometry, YearCells } from '@/types/year';
-import { containsDate, createRange } from '@/utils/dates/date-range';
+import { containsDate } from '@/utils/dates/date-range';
 import { describeDayContents, describeDayMarks } from '@/utils/year/describe-day';
 
 // TalkBack sends this action. VoiceOver sends `onAccessibilityTap`, and would list it by name.
@@ -34,9 +33,8 @@ function AccessibleDay({ cell, height }: AccessibleDayProps): ReactElement {
   ].join(', ');
 
   function runAction(actionName: string): void {
-    if (actionName === 'activate') return toggleDaySelection(date);
-    selectRange(createRange(date));
-    openQuickLook(date);
+    if (actionName === 'activate') toggleDaySelection(date);
+    else selectAndOpenDay(date);
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { GridLayer } from '@/types/year';
@@ -6,10 +6,12 @@ import type { GridLayer } from '@/types/year';
 interface GridPathsProps {
   readonly layers: readonly GridLayer[];
   readonly viewBox?: string;
+  /** SVG elements drawn above the layers. */
+  readonly children?: ReactNode;
 }
 
 /** Fills its parent, because `Svg` truncates a fractional width or height. */
-export function GridPaths({ layers, viewBox }: GridPathsProps): ReactElement {
+export function GridPaths({ layers, viewBox, children }: GridPathsProps): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox={viewBox}>
       {layers.map(({ key, path, color, opacity, strokeWidth }) =>
@@ -27,6 +29,7 @@ export function GridPaths({ layers, viewBox }: GridPathsProps): ReactElement {
           />
         ),
       )}
+      {children}
     </Svg>
   );
 }

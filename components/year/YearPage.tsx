@@ -22,7 +22,7 @@ import { YearGrid } from './YearGrid';
 
 interface YearPageProps {
   readonly year: number;
-  /** False for the neighbours, which wait beside the pane and query no events. */
+  /** False for the adjacent, off-screen pages, which query no events. */
   readonly isVisible: boolean;
   readonly geometry: GridGeometry;
   readonly position: SharedValue<number>;

@@ -14,7 +14,7 @@ import { toSupportedYear } from '@/utils/dates/iso-date';
 import { RangeBubble } from './RangeBubble';
 import { YearPage } from './YearPage';
 
-function listNeighbourhood(year: number): number[] {
+function listAdjacentYears(year: number): number[] {
   return [toSupportedYear(year - 1), year, toSupportedYear(year + 1)];
 }
 
@@ -26,9 +26,9 @@ export function YearPager({ geometry }: { readonly geometry: GridGeometry }): Re
   const { gesture, finger } = useGridGesture(year, geometry, paging, scroll);
   const { scrollViewRef } = scroll;
 
-  // The neighbours mount in a later render, so the visible year never waits for them.
-  const settledYear = useDeferredValue<number | null>(year, null);
-  const mountedYears = new Set([...(settledYear ? listNeighbourhood(settledYear) : []), year]);
+  // The adjacent pages mount in a later render, so the visible year never waits for them.
+  const deferredYear = useDeferredValue<number | null>(year, null);
+  const mountedYears = new Set([...(deferredYear ? listAdjacentYears(deferredYear) : []), year]);
 
   return (
     <View style={styles.fill}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Dialog, dialogStyles } from '@/components/ui/Dialog';
+import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_YEAR, MIN_YEAR } from '@/constants/dates';

@@ -1,4 +1,3 @@
-
 import { Dialog } from '@/components/ui/Dialog';
 import { DialogActions } from '@/components/ui/DialogActions';
 import { FONTS, RADII, SPACING } from '@/constants/theme';

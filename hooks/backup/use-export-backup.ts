@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { readBackup } from '@/lib/database/backup-repository';
 import type { BackupProblem } from '@/types/backup';
 import { serializeBackup } from '@/utils/backup/backup-file';
 import { getLocalDate } from '@/utils/dates/iso-date';
 
 import { useDatabase } from '../use-database';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 import { useServices } from '../use-services';
 import { useUpdateSettings } from '../use-settings';
 
@@ -22,7 +21,7 @@ export function useExportBackup(): BackupExport {
   const database = useDatabase();
   const updateSettings = useUpdateSettings();
 
-  const { mutate, isPending, data, reset } = useMutation({
+  const { mutate, isPending, data, reset } = useExclusiveMutation({
     mutationFn: async (): Promise<BackupProblem | null> => {
       const now = getCurrentTime();
       const result = serializeBackup(await readBackup(database, now.toISOString()));

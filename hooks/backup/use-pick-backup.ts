@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { MAX_BACKUP_BYTES } from '@/constants/backup';
 import { countStoredRecords } from '@/lib/database/backup-repository';
 import type { PickedFile } from '@/services/files/file-exchange';
@@ -7,6 +5,7 @@ import type { RecordCounts } from '@/types/backup';
 import { createRefusal, parseBackup, type ParseResult } from '@/utils/backup/backup-file';
 
 import { useDatabase } from '../use-database';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 import { useServices } from '../use-services';
 
 type PickedBackup = ParseResult & { readonly storedCounts: RecordCounts };
@@ -32,7 +31,7 @@ export function usePickBackup(): BackupPicker {
   const { fileExchange } = useServices();
   const database = useDatabase();
 
-  const { mutate, isPending, data, reset } = useMutation({
+  const { mutate, isPending, data, reset } = useExclusiveMutation({
     mutationFn: async (): Promise<PickedBackup | null> => {
       const file = await fileExchange.pickFile();
       if (!file) return null;

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reconcileBirthdayReminders } from '@/services/reminders/reconcile-birthday-reminders';
 import { setReminderSyncFailed, useReminderStore } from '@/stores/reminder-store';
+import { createTaskQueue } from '@/utils/collections/task-queue';
 
 import { useBirthdays } from './use-birthdays';
 import { useReminderPermission } from './use-reminder-permission';
@@ -21,16 +22,14 @@ export function useReminderSync(): void {
   const birthdays = useBirthdays();
   const isGranted = useReminderPermission()?.granted;
   const retryCount = useReminderStore((state) => state.retryCount);
-  const queueTail = useRef(Promise.resolve());
+  const [enqueue] = useState(createTaskQueue);
 
   function enqueueReconciliation(): void {
     const context = { database, scheduler, getCurrentTime, locale: { t, dateFormatter } };
-    queueTail.current = queueTail.current
-      .then(() => reconcileBirthdayReminders(context))
-      .then(
-        () => setReminderSyncFailed(false),
-        () => setReminderSyncFailed(true),
-      );
+    enqueue(() => reconcileBirthdayReminders(context)).then(
+      () => setReminderSyncFailed(false),
+      () => setReminderSyncFailed(true),
+    );
   }
 
   const handleChange = useEffectEvent(enqueueReconciliation);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/stores/snackbar-store';
 import type { DeviceCalendar, EventDraft } from '@/types/calendars';
 import { findDefaultCalendar } from '@/utils/calendars/calendar-choice';
-import { getCalendarTitle } from '@/utils/calendars/event-title';
+import { getCalendarTitle } from '@/utils/calendars/titles';
 
 import { useServices } from '../use-services';
 import { useSettings } from '../use-settings';

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_DATE, MIN_DATE } from '@/constants/dates';
+import { SUPPORTED_DATES } from '@/constants/dates';
 import { listMarksOfMarker } from '@/lib/database/mark-repository';
 import { showSnackbar } from '@/stores/snackbar-store';
 import type { MarkerType } from '@/types/markers';
@@ -9,6 +8,7 @@ import { buildIcs, listEventRanges } from '@/utils/export/build-ics';
 import { toFileBaseName } from '@/utils/export/file-name';
 
 import { useDatabase } from '../use-database';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 import { useServices } from '../use-services';
 
 interface RangeSharing {
@@ -22,9 +22,9 @@ export function useShareRanges(marker: MarkerType, year: number): RangeSharing {
   const database = useDatabase();
   const { id, name } = marker;
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useExclusiveMutation({
     mutationFn: async () => {
-      const marks = await listMarksOfMarker(database, id, { start: MIN_DATE, end: MAX_DATE });
+      const marks = await listMarksOfMarker(database, id, SUPPORTED_DATES);
       const ranges = listEventRanges(marks, year);
       if (ranges.length === 0) return showSnackbar(t('print.ics.noRanges', { year }));
       await fileExchange.shareFile({

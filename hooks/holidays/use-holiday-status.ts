@@ -1,17 +1,13 @@
-import { onlineManager, useQueries, useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { listHolidayCacheEntries } from '@/lib/database/holiday-cache-repository';
 import { getYearRange } from '@/utils/dates/date-range';
 import { getHolidayStatus, type HolidayStatus } from '@/utils/holidays/holiday-cache';
 
+import { useIsOnline } from '../use-is-online';
 import { useEnabledHolidayCountries, useSyncQueryOptions } from './use-holiday-sync';
 import { HOLIDAYS_KEY } from './use-holidays';
 import { useDatabase } from '../use-database';
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-}
 
 export function useHolidayStatus(year: number): HolidayStatus {
   const database = useDatabase();

@@ -72,10 +72,14 @@ export function useEnabledHolidayCountries(): readonly HolidayCountry[] {
   return useHolidayCountries()?.filter(({ enabled }) => enabled) ?? [];
 }
 
+/** Keeps the holidays of `years` fetched while it is mounted. */
+export function useHolidayYearSync(years: readonly number[]): void {
+  useQueries({ queries: useSyncQueryOptions(useEnabledHolidayCountries(), years) });
+}
+
 /** Mounted once. Fetches the visible year, the next one and the years of the visible week. */
 export function useHolidaySync(): void {
-  const years = listYearsToSync(useVisibleYear(), useVisibleWeek());
-  useQueries({ queries: useSyncQueryOptions(useEnabledHolidayCountries(), years) });
+  useHolidayYearSync(listYearsToSync(useVisibleYear(), useVisibleWeek()));
 }
 
 /** Fetches regardless of the cache's age. Resolves when every fetch has succeeded or failed. */

@@ -1,10 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deleteNote, findNote, listNoteDates, saveNote } from '@/lib/database/note-repository';
+import {
+  deleteNote,
+  findNote,
+  listNoteDates,
+  listNotes,
+  saveNote,
+} from '@/lib/database/note-repository';
 import { showSnackbar } from '@/stores/snackbar-store';
 import type { DateRange, IsoDate } from '@/types/dates';
 import type { DayNote } from '@/types/notes';
+import { getYearRange } from '@/utils/dates/date-range';
 
 import { useDatabase } from '../use-database';
 import { useRefreshQueries } from '../use-refresh-queries';
@@ -25,6 +32,15 @@ export function useNoteDates(range: DateRange): readonly IsoDate[] | undefined {
   return useQuery({
     queryKey: [NOTES_KEY, 'dates', range],
     queryFn: () => listNoteDates(database, range),
+  }).data;
+}
+
+/** Undefined while loading. */
+export function useYearNotes(year: number): readonly DayNote[] | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [NOTES_KEY, 'year', year],
+    queryFn: () => listNotes(database, getYearRange(year)),
   }).data;
 }
 

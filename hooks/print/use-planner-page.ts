@@ -1,28 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listNotes } from '@/lib/database/note-repository';
-import type { DayNote } from '@/types/notes';
 import type { LegendEntry, PaperSize, PlannerPage } from '@/types/print';
-import { getYearRange } from '@/utils/dates/date-range';
 import { buildPlannerPage } from '@/utils/print/planner-page';
 
 import { useMarkerSummaries } from '../markers/use-marker-summaries';
 import { useMarkerTypes } from '../markers/use-marker-types';
-import { NOTES_KEY } from '../notes/use-notes';
-import { useDatabase } from '../use-database';
+import { useYearNotes } from '../notes/use-notes';
 import { useDateFormatter } from '../use-locale';
 import { useYearCells } from '../year/use-year-cells';
-
-/** Undefined while loading. */
-export function useYearNotes(year: number): readonly DayNote[] | undefined {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: [NOTES_KEY, 'year', year],
-    queryFn: () => listNotes(database, getYearRange(year)),
-  }).data;
-}
 
 /** The markers that have days in `year`, with the counts that the Year screen's legend shows. */
 function useLegend(year: number): readonly LegendEntry[] | undefined {

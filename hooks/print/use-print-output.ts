@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import type { PaperSize, PlannerPage } from '@/types/print';
 import { renderPlannerHtml } from '@/utils/print/planner-html';
 
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 import { useLocale } from '../use-locale';
 import { useServices } from '../use-services';
 
@@ -20,7 +19,7 @@ export function usePrintOutput(year: number, paperSize: PaperSize): PrintOutput 
   const { printer } = useServices();
   const { language } = useLocale();
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables } = useExclusiveMutation({
     mutationFn: async ({ action, page }: PrintJob) => {
       // The page is still usable in the system font.
       const fonts = await printer.readFonts().catch(() => null);

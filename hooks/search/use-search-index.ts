@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { MAX_DATE, MIN_DATE } from '@/constants/dates';
+import { SUPPORTED_DATES } from '@/constants/dates';
 import { listCustomHolidays } from '@/lib/database/custom-holiday-repository';
 import { listNotes } from '@/lib/database/note-repository';
 import { findNearestMarkDates } from '@/lib/database/search-repository';
@@ -24,8 +24,6 @@ import { NOTES_KEY } from '../notes/use-notes';
 import { useDatabase } from '../use-database';
 import { useToday } from '../use-today';
 
-const ALL_DATES = { start: MIN_DATE, end: MAX_DATE };
-
 /** Each text is folded once, not per keystroke. Undefined while the stored records load. */
 export function useSearchIndex(year: number): SearchIndex | undefined {
   const database = useDatabase();
@@ -43,11 +41,11 @@ export function useSearchIndex(year: number): SearchIndex | undefined {
   });
   const { data: customHolidays } = useQuery({
     queryKey: [HOLIDAYS_KEY, 'allCustom'],
-    queryFn: () => listCustomHolidays(database, ALL_DATES),
+    queryFn: () => listCustomHolidays(database, SUPPORTED_DATES),
   });
   const { data: notes } = useQuery({
     queryKey: [NOTES_KEY, 'searchIndex'],
-    queryFn: async () => indexNotes(await listNotes(database, ALL_DATES)),
+    queryFn: async () => indexNotes(await listNotes(database, SUPPORTED_DATES)),
   });
 
   return useMemo(() => {

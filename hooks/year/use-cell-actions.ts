@@ -3,12 +3,11 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import {
   dragSelection,
+  selectAndOpenDay,
   selectRange,
   toggleDaySelection,
   useSelectionStore,
 } from '@/stores/selection-store';
-import { openQuickLook } from '@/stores/view-store';
-import { createRange } from '@/utils/dates/date-range';
 import { getYear } from '@/utils/dates/iso-date';
 import { getCellDate, getCellIndex, getNearestCellDate } from '@/utils/year/hit-test';
 
@@ -48,8 +47,7 @@ export function useCellActions(year: number): CellActions {
       const date = getCellDate(year, cellIndex);
       if (!date) return;
       haptics.playImpact();
-      selectRange(createRange(date));
-      openQuickLook(date);
+      selectAndOpenDay(date);
     },
     dragOverCell(anchorIndex, cellIndex) {
       const date = getNearestCellDate(year, cellIndex);

@@ -1,5 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { createTaskQueue } from '@/utils/collections/task-queue';
+
 import { applyMigrations } from './migrate';
 import migrations from './migrations.generated.json';
 import { runTransaction, type ExecuteSql } from './sql-connection';
@@ -17,12 +19,7 @@ export async function openDatabase(executeSql: ExecuteSql): Promise<Database> {
   await applyMigrations(executeSql, migrations);
 
   // One queue keeps other statements out of a batch's transaction.
-  let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(runTask);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   return drizzle(
     (sql, params) => enqueue(async () => ({ rows: await executeSql(sql, params) })),

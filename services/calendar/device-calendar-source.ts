@@ -8,15 +8,12 @@ import {
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import type { PermissionState } from '@/types/permissions';
+import { createTaskQueue } from '@/utils/collections/task-queue';
 
+import { toPermissionState } from '../permission-state';
 import { toDeviceCalendars } from './calendar-mapping';
 import type { CalendarSource } from './calendar-source';
 import { getQueryBounds, toDeviceEvents, toNativeEventDetails } from './event-mapping';
-
-function toPermissionState({ granted, canAskAgain }: PermissionState): PermissionState {
-  return { granted, canAskAgain };
-}
 
 function findSystemDefaultId(): string | null {
   try {
@@ -29,14 +26,8 @@ function findSystemDefaultId(): string | null {
 
 export function createDeviceCalendarSource(): CalendarSource {
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // Android's module shares one date formatter, which is not thread-safe, between its calls.
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueOperation = createTaskQueue();
 
   return {
     getPermission: async () => toPermissionState(await getCalendarPermissions()),

@@ -73,6 +73,7 @@ function toDeviceEvent(event: NativeEvent, { calendarId, platform }: EventQuery)
     allDay,
     startTime,
     endTime,
+    timeZoneOffset: new Date(startTime).getTimezoneOffset(),
     dates: {
       start: getDate(new Date(startTime)),
       end: getDate(new Date(Math.max(startTime, endTime - 1))),

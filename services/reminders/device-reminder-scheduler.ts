@@ -17,9 +17,9 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { PermissionState } from '@/types/permissions';
 import type { ReminderRequest } from '@/types/reminders';
 
+import { toPermissionState } from '../permission-state';
 import type { ReminderScheduler } from './reminder-scheduler';
 
 const CHANNEL_ID = 'birthdays';
@@ -40,10 +40,6 @@ function toTriggerInput({ trigger, firingTime }: ReminderRequest): NotificationT
     hour: trigger.hour,
     minute: 0,
   };
-}
-
-function toPermissionState({ granted, canAskAgain }: PermissionState): PermissionState {
-  return { granted, canAskAgain };
 }
 
 function readDataField({ content }: NotificationRequest, name: string): string | null {

@@ -4,6 +4,7 @@ import { BACKUP_SIGNATURE } from '@/constants/backup';
 import type { Backup } from '@/types/backup';
 
 import { birthdayRecordSchema } from '../birthdays/birthday-schema';
+import { isoDateSchema } from '../dates/date-schema';
 import {
   customHolidaySchema,
   hiddenHolidaySchema,
@@ -14,7 +15,7 @@ import { noteTextSchema } from '../notes/note-schema';
 import { preferencesSchema } from '../settings/preferences-schema';
 
 const dayNoteSchema = z.object({
-  date: dayMarkSchema.shape.date,
+  date: isoDateSchema,
   text: noteTextSchema,
   updatedAt: z.iso.datetime(),
 });

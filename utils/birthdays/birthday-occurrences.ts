@@ -2,7 +2,14 @@ import type { Birthday, BirthdayOccurrence } from '@/types/birthdays';
 import type { DateRange, IsoDate } from '@/types/dates';
 
 import { listYears } from '../dates/date-range';
-import { addDays, getAnniversary, getMonthLength, getYear, parseIsoDate } from '../dates/iso-date';
+import {
+  compareByDate,
+  addDays,
+  getAnniversary,
+  getMonthLength,
+  getYear,
+  parseIsoDate,
+} from '../dates/iso-date';
 
 const HALF_YEAR_DAYS = 182;
 
@@ -52,9 +59,7 @@ export function listUpcomingOccurrences(
   birthdays: readonly Birthday[],
   today: IsoDate,
 ): BirthdayOccurrence[] {
-  return birthdays
-    .map((birthday) => getNextOccurrence(birthday, today))
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  return birthdays.map((birthday) => getNextOccurrence(birthday, today)).sort(compareByDate);
 }
 
 /** The occurrence within half a year of `date`, before or after it. */

@@ -1,6 +1,8 @@
 import type { DeviceCalendar } from '@/types/calendars';
 import type { Settings } from '@/types/settings';
 
+import { groupBy } from '../collections/group-by';
+
 interface CalendarGroup {
   readonly source: string;
   readonly calendars: readonly DeviceCalendar[];
@@ -24,8 +26,6 @@ export function findDefaultCalendar(
 }
 
 export function groupCalendarsBySource(calendars: readonly DeviceCalendar[]): CalendarGroup[] {
-  return [...new Set(calendars.map(({ source }) => source))].map((source) => ({
-    source,
-    calendars: calendars.filter((calendar) => calendar.source === source),
-  }));
+  const groups = groupBy(calendars, ({ source }) => source);
+  return [...groups].map(([source, sourceCalendars]) => ({ source, calendars: sourceCalendars }));
 }

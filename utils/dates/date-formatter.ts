@@ -4,7 +4,6 @@ import type { DateRange, IsoDate, Weekday } from '@/types/dates';
 import { addDays, formatIsoDate, getYear, toUtcMidnight } from './iso-date';
 import { memoize } from '../collections/memoize';
 
-
 const DATE_STYLES = {
   day: { day: 'numeric' },
   dayMonth: { day: 'numeric', month: 'long' },

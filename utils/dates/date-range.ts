@@ -1,3 +1,4 @@
+import { SUPPORTED_DATES } from '@/constants/dates';
 import type { DateRange, IsoDate } from '@/types/dates';
 
 import { countDaysBetween, fromEpochDay, getYear, toEpochDay } from './iso-date';
@@ -33,6 +34,11 @@ export function listDates(range: DateRange): IsoDate[] {
 
 export function containsDate({ start, end }: DateRange, date: IsoDate): boolean {
   return start <= date && date <= end;
+}
+
+/** The first and the last week can include days outside the supported years. */
+export function isSupportedDate(date: IsoDate): boolean {
+  return containsDate(SUPPORTED_DATES, date);
 }
 
 export function intersectRanges(first: DateRange, second: DateRange): DateRange | null {

@@ -1,8 +1,7 @@
-import { MAX_YEAR, MIN_YEAR } from '@/constants/dates';
+import { MAX_YEAR, MILLISECONDS_PER_DAY, MIN_YEAR } from '@/constants/dates';
 import type { DateParts, IsoDate, Weekday } from '@/types/dates';
 
 // Day arithmetic runs on UTC day numbers, so no time zone or daylight-saving rule affects it.
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function formatIsoDate(year: number, month: number, day: number): IsoDate {
   return `${year}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
@@ -46,6 +45,10 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 /** Negative when `to` precedes `from`. */
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return toEpochDay(to) - toEpochDay(from);
+}
+
+export function compareByDate(first: { date: IsoDate }, second: { date: IsoDate }): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
 }
 
 export function getWeekday(date: IsoDate): Weekday {

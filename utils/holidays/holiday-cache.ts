@@ -1,10 +1,11 @@
+import { MILLISECONDS_PER_DAY } from '@/constants/dates';
 import type { DateRange } from '@/types/dates';
 import type { HolidayCacheEntry, HolidayCountry } from '@/types/holidays';
 
 import { listYears } from '../dates/date-range';
 import { toSupportedYear } from '../dates/iso-date';
 
-const MAX_CACHE_AGE_MILLISECONDS = 30 * 86_400_000;
+const MAX_CACHE_AGE_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
 
 export function isCacheFresh(entry: HolidayCacheEntry, language: string, now: Date): boolean {
   const age = now.getTime() - Date.parse(entry.fetchedAt);

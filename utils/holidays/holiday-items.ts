@@ -10,7 +10,7 @@ import type {
 } from '@/types/holidays';
 
 import { containsDate, listYears } from '../dates/date-range';
-import { getAnniversary, getYear, parseIsoDate } from '../dates/iso-date';
+import { compareByDate, getAnniversary, getYear, parseIsoDate } from '../dates/iso-date';
 
 interface HolidayRecords {
   readonly countries: readonly HolidayCountry[];
@@ -79,7 +79,7 @@ export function buildHolidayItems(records: HolidayRecords, range: DateRange): Ho
   );
   return [...buildPublicItems(records), ...customItems]
     .filter(({ date }) => containsDate(range, date))
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+    .sort(compareByDate);
 }
 
 export function selectVisibleHolidays(items: readonly HolidayItem[], range: DateRange): Holiday[] {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { MAX_DATE, MIN_DATE } from '@/constants/dates';
 import type { CustomHoliday, HiddenHoliday, HolidayCountry } from '@/types/holidays';
 
 import { isCountryCode } from './countries';
+import { isoDateSchema } from '../dates/date-schema';
 import { toTranslationKey } from '../locale/translation-key';
 
 export const MAX_HOLIDAY_NAME_LENGTH = 60;
@@ -30,7 +30,7 @@ export const customHolidayFieldsSchema = z.object({
     .trim()
     .min(1, toTranslationKey('holidays.form.nameRequired'))
     .max(MAX_HOLIDAY_NAME_LENGTH, toTranslationKey('holidays.form.nameTooLong')),
-  date: z.iso.date().refine((date) => MIN_DATE <= date && date <= MAX_DATE),
+  date: isoDateSchema,
   repeatsYearly: z.boolean(),
 });
 

@@ -6,8 +6,8 @@ const STROKE_BY_FILL = new Map<string, string>(
 );
 
 /** The tone in which outlines, dots, underlines and strikes are drawn. */
-export function getStrokeColor(markerColor: string, isOnDarkGround: boolean): string {
-  return isOnDarkGround ? markerColor : (STROKE_BY_FILL.get(markerColor) ?? markerColor);
+export function getStrokeColor(markerColor: string, isOnDarkBackground: boolean): string {
+  return isOnDarkBackground ? markerColor : (STROKE_BY_FILL.get(markerColor) ?? markerColor);
 }
 
 /** The first unused color, or the first of the least used ones once all are taken. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_DATE, MAX_YEAR, MIN_DATE, MIN_YEAR } from '@/constants/dates';
+import { MAX_YEAR, MIN_YEAR } from '@/constants/dates';
 import {
   LIMIT_COUNTINGS,
   MARKER_STYLES,
@@ -11,6 +11,7 @@ import {
 import { MARKER_COLORS } from '@/constants/theme';
 import type { CarryOver, DayMark, MarkerType } from '@/types/markers';
 
+import { isoDateSchema } from '../dates/date-schema';
 import { toTranslationKey } from '../locale/translation-key';
 
 const HALF_DAY = 0.5;
@@ -73,7 +74,7 @@ export const markerTypeSchema = z.object({
 export const dayMarkSchema = z.object({
   id: z.string().min(1),
   markerTypeId: z.string().min(1),
-  date: z.iso.date().refine((date) => date >= MIN_DATE && date <= MAX_DATE),
+  date: isoDateSchema,
   isHalfDay: z.boolean(),
 }) satisfies z.ZodType<DayMark>;
 

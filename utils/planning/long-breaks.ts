@@ -46,8 +46,8 @@ function splitIntoRuns(range: DateRange, { calendar, markedDates }: LongBreakInp
   return runs;
 }
 
-/** Each year's limit pays for the days that lie in that year. */
-function isAffordable(range: DateRange, { getRemainingDayCount }: LongBreakInput): boolean {
+/** Each day counts against the limit of the year that it lies in. */
+function isWithinLimit(range: DateRange, { getRemainingDayCount }: LongBreakInput): boolean {
   const years = listDates(range).map(getYear);
   return years.every(
     (year) => years.filter((other) => other === year).length <= getRemainingDayCount(year),
@@ -72,7 +72,7 @@ export function findLongBreaks(year: number, input: LongBreakInput): LongBreak[]
         start > input.today &&
         countDays(spentRange) <= MAX_SPENT_DAY_COUNT &&
         (previousRun.hasHoliday || nextRun.hasHoliday) &&
-        isAffordable(spentRange, input);
+        isWithinLimit(spentRange, input);
       const breakRange = { start: previousRun.start, end: nextRun.end };
       return isEligible ? [{ spentRange, breakRange }] : [];
     })

@@ -14,7 +14,7 @@ export interface ResultSection {
   readonly matchCount: number;
 }
 
-/** Keeps thousands of notes from burying the group after them. */
+/** A collapsed group shows this many entries, so that the groups after it stay reachable. */
 const COLLAPSED_ENTRY_COUNT = 5;
 
 export function splitQuery(query: string): string[] {

@@ -1,10 +1,9 @@
+import { MILLISECONDS_PER_DAY } from '@/constants/dates';
 import type { DeviceEvent } from '@/types/calendars';
 import type { DateRange } from '@/types/dates';
 
 import { countDays, intersectRanges } from '../dates/date-range';
 import { countDaysBetween } from '../dates/iso-date';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 interface AllDayBar<Item> {
   readonly item: Item;

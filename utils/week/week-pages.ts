@@ -1,4 +1,4 @@
-import { MAX_DATE, MIN_DATE } from '@/constants/dates';
+import { SUPPORTED_DATES } from '@/constants/dates';
 import type { DateRange, IsoDate } from '@/types/dates';
 
 import { containsDate, intersectRanges } from '../dates/date-range';
@@ -6,13 +6,7 @@ import { addDays } from '../dates/iso-date';
 
 export const DAYS_PER_WEEK = 7;
 
-const SUPPORTED_DATES: DateRange = { start: MIN_DATE, end: MAX_DATE };
 const PAGE_RADIUS = 52;
-
-/** The first and the last week can include days outside the supported years. */
-export function isSupportedDate(date: IsoDate): boolean {
-  return containsDate(SUPPORTED_DATES, date);
-}
 
 export function toWeek(firstDate: IsoDate): DateRange {
   return { start: firstDate, end: addDays(firstDate, DAYS_PER_WEEK - 1) };

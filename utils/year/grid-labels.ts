@@ -28,7 +28,7 @@ interface LabelKind {
   readonly getTone: (cell: DayCell) => LabelTone;
 }
 
-function getGroundTone(cell: DayCell): LabelTone {
+function getBackgroundTone(cell: DayCell): LabelTone {
   return cell.hasFill ? 'onFill' : 'plain';
 }
 
@@ -80,7 +80,7 @@ export function buildLabelColumns(
       centerX: 1.5 + smallFontSize * 0.6,
       fontSize: smallFontSize,
       getText: ({ weekNumber }) => (weekNumber === null ? null : String(weekNumber)),
-      getTone: getGroundTone,
+      getTone: getBackgroundTone,
     },
     {
       name: 'overflow',
@@ -88,7 +88,7 @@ export function buildLabelColumns(
       fontSize: smallFontSize,
       getText: ({ overflowMarks }) =>
         overflowMarks.length > 0 ? `+${overflowMarks.length}` : null,
-      getTone: getGroundTone,
+      getTone: getBackgroundTone,
     },
   ];
   if (initialX !== null) {

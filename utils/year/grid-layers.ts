@@ -4,7 +4,6 @@ import type { IsoDate } from '@/types/dates';
 import type { Theme } from '@/types/theme';
 import type { DayCell, GridGeometry, GridLayer, YearCells } from '@/types/year';
 
-
 import { createLayerBuilder } from './layer-builder';
 import { buildMarkerLayers } from './marker-layers';
 import { drawFoldedCorner, drawRoundedBox, drawStar } from './shapes';

@@ -15,7 +15,6 @@ import {
 import { memoize } from '../collections/memoize';
 import { getStrokeColor } from '../markers/marker-colors';
 
-
 const FILL_INSET = 2;
 const OUTLINE_SPACING = 2;
 const HALF_DAY_OPACITY = 0.78;
@@ -148,9 +147,9 @@ function getShapeKey({ rowCount, slotIndex, slotCount, isHalfDay, cell }: Stroke
   return rowCount * 1000 + slotCount * 100 + slotIndex * 10 + flags;
 }
 
-function getMarkerPaint(marker: MarkerType, isOnDarkGround: boolean): Paint {
+function getMarkerPaint(marker: MarkerType, isOnDarkBackground: boolean): Paint {
   const color =
-    marker.style === 'fill' ? marker.color : getStrokeColor(marker.color, isOnDarkGround);
+    marker.style === 'fill' ? marker.color : getStrokeColor(marker.color, isOnDarkBackground);
   return { key: marker.id + color, color, opacity: 1, strokeWidth: STROKE_WIDTHS[marker.style] };
 }
 

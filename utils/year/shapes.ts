@@ -13,7 +13,7 @@ export function roundCoordinate(value: number): number {
 }
 
 /** A template tag that keeps the path short by rounding its numbers. */
-function path(commands: TemplateStringsArray, ...values: number[]): string {
+function formatPath(commands: TemplateStringsArray, ...values: number[]): string {
   return String.raw(commands, ...values.map(roundCoordinate));
 }
 
@@ -33,40 +33,42 @@ export function drawRoundedBox({ x, y, width, height }: Box, maxRadius: number):
 export function drawHalfOutline({ x, y, width, height }: Box, maxRadius: number): string {
   const radius = Math.min(maxRadius, height / 2);
   const side = width / 2 - radius;
-  return path`m${x + width / 2} ${y}h${-side}q${-radius} 0 ${-radius} ${radius}v${height - 2 * radius}q0 ${radius} ${radius} ${radius}h${side}`;
+  return formatPath`m${x + width / 2} ${y}h${-side}q${-radius} 0 ${-radius} ${radius}v${height - 2 * radius}q0 ${radius} ${radius} ${radius}h${side}`;
 }
 
 /** The part of a rounded box under its rising diagonal. */
 export function drawLowerTriangle({ x, y, width, height }: Box, maxRadius: number): string {
   const radius = Math.min(maxRadius, width / 2, height / 2);
   const cornerOffset = radius * 0.3;
-  const arm = radius - cornerOffset;
+  const arcOffset = radius - cornerOffset;
   return (
-    path`m${x + width - cornerOffset} ${y + cornerOffset}a${radius} ${radius} 0 0 1 ${cornerOffset} ${arm}` +
-    path`v${height - 2 * radius}a${radius} ${radius} 0 0 1 ${-radius} ${radius}` +
-    path`h${2 * radius - width}a${radius} ${radius} 0 0 1 ${-arm} ${-cornerOffset}z`
+    formatPath`m${x + width - cornerOffset} ${y + cornerOffset}a${radius} ${radius} 0 0 1 ${cornerOffset} ${arcOffset}` +
+    formatPath`v${height - 2 * radius}a${radius} ${radius} 0 0 1 ${-radius} ${radius}` +
+    formatPath`h${2 * radius - width}a${radius} ${radius} 0 0 1 ${-arcOffset} ${-cornerOffset}z`
   );
 }
 
 export function drawLine({ x, y, width, height }: Box): string {
-  return path`m${x} ${y}l${width} ${height}`;
+  return formatPath`m${x} ${y}l${width} ${height}`;
 }
 
 export function drawDot(x: number, y: number, radius: number, isHalf: boolean): string {
-  const leftHalf = path`m${x} ${y - radius}a${radius} ${radius} 0 0 0 0 ${2 * radius}`;
-  return isHalf ? `${leftHalf}z` : leftHalf + path`a${radius} ${radius} 0 0 0 0 ${-2 * radius}z`;
+  const leftHalf = formatPath`m${x} ${y - radius}a${radius} ${radius} 0 0 0 0 ${2 * radius}`;
+  return isHalf
+    ? `${leftHalf}z`
+    : leftHalf + formatPath`a${radius} ${radius} 0 0 0 0 ${-2 * radius}z`;
 }
 
 export function drawStar(x: number, y: number, radius: number): string {
   const near = radius * 0.2;
   const far = radius - near;
   return (
-    path`m${x} ${y - radius}q${near} ${far} ${radius} ${radius}q${-far} ${near} ${-radius} ${radius}` +
-    path`q${-near} ${-far} ${-radius} ${-radius}q${far} ${-near} ${radius} ${-radius}z`
+    formatPath`m${x} ${y - radius}q${near} ${far} ${radius} ${radius}q${-far} ${near} ${-radius} ${radius}` +
+    formatPath`q${-near} ${-far} ${-radius} ${-radius}q${far} ${-near} ${radius} ${-radius}z`
   );
 }
 
 /** A triangle whose right angle is at (`x`, `y`), pointing up and right. */
 export function drawFoldedCorner(x: number, y: number, size: number): string {
-  return path`m${x} ${y}v${size}l${-size} ${-size}z`;
+  return formatPath`m${x} ${y}v${size}l${-size} ${-size}z`;
 }

@@ -12,7 +12,6 @@ import { groupBy } from '../collections/group-by';
 import { formatIsoDate, getMonthLength, getWeekday } from '../dates/iso-date';
 import { getWeekNumber } from '../dates/week';
 
-
 /** What is omitted is not drawn. */
 export interface YearContent {
   readonly markerTypes?: readonly MarkerType[];

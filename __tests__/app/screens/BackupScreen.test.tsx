@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_BACKUP_BYTES } from '@/constants/backup';
 import { createDemoRecords } from '@/dev/data/demo-records';
@@ -32,6 +32,17 @@ async function restorePickedFile(confirmLabel = 'Replace') {
 }
 
 describe('saving a backup', () => {
+  it('shares one file on a double tap', async () => {
+    const { fileExchange } = await openBackup();
+    const button = await screen.findByRole('button', { name: 'Save a backup' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByText('Last backup');
+
+    expect(fileExchange.shareFile).toHaveBeenCalledTimes(1);
+  });
+
   it('shares a dated file with the stored records', async () => {
     const { fileExchange } = await openBackup();
 

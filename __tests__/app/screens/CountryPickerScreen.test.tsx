@@ -2,11 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listHolidayCountries } from '@/lib/database/holiday-country-repository';
 
-import {
-  createObservableSource,
-  renderHolidaysScreen,
-  setOnline,
-} from '../../support/holiday-screen';
+import { createHolidaySpy, renderHolidaysScreen, setOnline } from '../../support/holiday-screen';
 import { buildHolidayCountry } from '../../support/holidays';
 import { pressButton } from '../../support/render-app';
 
@@ -83,7 +79,7 @@ it('stays open when saving fails', async () => {
 it.each(['listCountryCodes', 'listRegions'] as const)(
   'continues on Try again after %s fails',
   async (functionName) => {
-    const holidaySource = createObservableSource();
+    const holidaySource = createHolidaySpy();
     holidaySource[functionName].mockRejectedValueOnce(NETWORK_ERROR);
     await renderHolidaysScreen({ services: { holidaySource } });
     await pressButton('Add a country');
@@ -95,7 +91,7 @@ it.each(['listCountryCodes', 'listRegions'] as const)(
 );
 
 it('loads the countries on reconnect', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   holidaySource.listCountryCodes.mockRejectedValueOnce(NETWORK_ERROR);
   await renderHolidaysScreen({ services: { holidaySource } });
   await setOnline(false);

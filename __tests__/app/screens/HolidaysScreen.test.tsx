@@ -1,11 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import {
-  createObservableSource,
-  renderHolidaysScreen,
-  setOnline,
-} from '../../support/holiday-screen';
+import { createHolidaySpy, renderHolidaysScreen, setOnline } from '../../support/holiday-screen';
 import { buildCustomHoliday, buildHolidayCountry } from '../../support/holidays';
 import { pressButton } from '../../support/render-app';
 
@@ -29,7 +25,7 @@ it('keeps a holiday hidden in the next year', async () => {
 });
 
 it('keeps a holiday hidden when a refetch renames it', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   await renderHolidaysScreen({ records, services: { holidaySource } });
   await pressButton('Hide Epiphany, 6 January');
   holidaySource.listHolidays.mockResolvedValue([
@@ -63,7 +59,7 @@ it('drops the holidays of a country that is switched off', async () => {
 });
 
 it('restores a removed country with its holidays on Undo, without the network', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   await renderHolidaysScreen({ records, services: { holidaySource } });
   await screen.findByText('Epiphany');
   holidaySource.listHolidays.mockRejectedValue(new TypeError('Network request failed'));
@@ -82,7 +78,7 @@ it('shows the fetch date while offline', async () => {
 });
 
 it('shows the fetch date after a failed pull to refresh', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   await renderHolidaysScreen({ records, services: { holidaySource } });
   await screen.findByText('Epiphany');
   holidaySource.listHolidays.mockRejectedValue(new Error('status=503'));
@@ -100,11 +96,11 @@ it('shows a notice and the custom holidays when nothing could be fetched', async
 });
 
 it('loads the missing holidays on Try again', async () => {
-  const holidaySource = createObservableSource();
+  const holidaySource = createHolidaySpy();
   holidaySource.listHolidays.mockRejectedValue(new Error('status=503'));
   await renderHolidaysScreen({ records, services: { holidaySource } });
   await screen.findByText('Holidays could not be loaded');
-  holidaySource.listHolidays.mockImplementation(createObservableSource().listHolidays);
+  holidaySource.listHolidays.mockImplementation(createHolidaySpy().listHolidays);
   await pressButton('Try again');
   await waitFor(() => expect(screen.queryByText('Holidays could not be loaded')).toBeNull());
   expect(await screen.findByText('Epiphany')).toBeVisible();

@@ -1,15 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listBirthdays } from '@/lib/database/birthday-repository';
 
 import { chooseOption, openBirthdays } from '../../support/birthdays';
 import { buildBirthday } from '../../support/builders';
-import { pressButton, renderApp } from '../../support/render-app';
-
-async function typeText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
+import { typeText, pressButton, renderApp } from '../../support/render-app';
 
 async function startNewBirthday(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MARKER_COLORS } from '@/constants/theme';
 import { listCarryOvers } from '@/lib/database/carry-over-repository';
@@ -6,17 +6,13 @@ import { listMarkerTypes } from '@/lib/database/marker-type-repository';
 
 import { buildMarkerType, buildMarks } from '../../support/builders';
 import { listAllMarks, openMarkerDetail, pressControl, selectDays } from '../../support/markers';
-import { openTab, pressButton, renderApp } from '../../support/render-app';
+import { typeText, openTab, pressButton, renderApp } from '../../support/render-app';
 
 const vacation = buildMarkerType({ limit: { kind: 'yearly', dayCount: 30, counting: 'allDays' } });
 
 async function openNewMarkerForm() {
   await openTab('Markers');
   await pressButton('New marker');
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 it.each([

@@ -30,19 +30,39 @@ it('shows the year of a week in another year', async () => {
   expect(await screen.findByRole('heading', { name: '2 – 8 June 2031' })).toBeVisible();
 });
 
-it('mounts and queries only the visible week and its neighbours', async () => {
-  const { calendarSource } = await renderWeek();
-  await findEvent('Dentist');
-  calendarSource.listEvents.mockClear();
-
-  act(() => showWeek('2031-05-12'));
-  await waitForFrames();
-  await findEvent('Dentist');
-
+describe('after a jump to another week', () => {
   const expectedDates = ['2031-05-05', '2031-05-12', '2031-05-19'];
-  const queriedDates = calendarSource.listEvents.mock.calls.map(([, range]) => range.start);
-  expect(listMountedPages()).toEqual(expectedDates);
-  expect(new Set(queriedDates)).toEqual(new Set(expectedDates));
+
+  async function jumpToWeek() {
+    const { calendarSource } = await renderWeek();
+    await findEvent('Dentist');
+    calendarSource.listEvents.mockClear();
+    act(() => showWeek('2031-05-12'));
+    await waitForFrames();
+    await findEvent('Dentist');
+    return calendarSource;
+  }
+
+  it('mounts only that week and the adjacent ones', async () => {
+    await jumpToWeek();
+
+    expect(listMountedPages()).toEqual(expectedDates);
+  });
+
+  it('queries only that week and the adjacent ones', async () => {
+    const { listEvents } = await jumpToWeek();
+
+    const queriedDates = listEvents.mock.calls.map(([, range]) => range.start);
+    expect(new Set(queriedDates)).toEqual(new Set(expectedDates));
+  });
+});
+
+it('draws the current-time line on the current week alone', async () => {
+  await renderWeek();
+
+  expect(screen.getAllByTestId('current-time-line', { includeHiddenElements: true })).toHaveLength(
+    1,
+  );
 });
 
 it('reuses the events of the visible year', async () => {

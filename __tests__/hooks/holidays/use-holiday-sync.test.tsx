@@ -18,7 +18,7 @@ import { holidayCache } from '@/lib/database/schema';
 import { showWeek } from '@/stores/view-store';
 import type { HolidayCacheEntry } from '@/types/holidays';
 
-import { createObservableSource, setOnline } from '../../support/holiday-screen';
+import { createHolidaySpy, setOnline } from '../../support/holiday-screen';
 import { buildCacheEntry, buildHolidayCountry } from '../../support/holidays';
 import { createTestDatabase } from '../../support/test-database';
 import { createStandInOptions, createTestServices } from '../../support/test-services';
@@ -30,9 +30,9 @@ const CACHED_NAMES = ['Cached day'];
 const FETCHED_NAMES = ["New Year's Day", 'Epiphany'];
 const EXPIRED = { fetchedAt: '2026-12-01T12:00:00.000Z' };
 
-let holidaySource: ReturnType<typeof createObservableSource>;
+let holidaySource: ReturnType<typeof createHolidaySpy>;
 beforeEach(() => {
-  holidaySource = createObservableSource();
+  holidaySource = createHolidaySpy();
 });
 
 /** Starts with a cache for 2027 and 2028 unless `cacheOverrides` is null. */

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DARK_COLORS, HEAT_COLORS } from '@/constants/theme';
 import { readSettings } from '@/lib/database/settings-repository';
 
-import { openTab, pressButton, renderApp } from '../support/render-app';
+import { openTab, pressButton, renderApp } from '../../support/render-app';
 
 async function openSettings() {
   const app = await renderApp();

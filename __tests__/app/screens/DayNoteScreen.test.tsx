@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findNote } from '@/lib/database/note-repository';
 
-import { buildNote } from '../support/builders';
-import { tapDay } from '../support/grid-gestures';
-import { pressButton, renderApp } from '../support/render-app';
+import { buildNote } from '../../support/builders';
+import { tapDay } from '../../support/grid-gestures';
+import { pressButton, renderApp } from '../../support/render-app';
 
 const DATE = '2027-05-12';
 
@@ -79,6 +79,12 @@ it('leaves the stored note alone when changes are discarded', async () => {
 
 it('shows a counter near the limit', async () => {
   await typeNote('a'.repeat(1990));
+
+  expect(await screen.findByText('1,990/2,000')).toBeOnTheScreen();
+});
+
+it('counts an emoji as one character', async () => {
+  await typeNote('🎂'.repeat(1990));
 
   expect(await screen.findByText('1,990/2,000')).toBeOnTheScreen();
 });

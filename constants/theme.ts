@@ -28,7 +28,7 @@ export const LIGHT_COLORS = {
   holidayOnHeat: '#930F16',
   holidayOnMarker: '#700A10',
   halfDay: '#FFFFFF',
-  selection: '#0A74971F',
+  selection: '#0A749712',
 };
 
 export const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -59,7 +59,7 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   holidayOnHeat: '#FFC2C4',
   holidayOnMarker: '#700A10',
   halfDay: '#FFFFFF',
-  selection: '#4DB8D926',
+  selection: '#4DB8D91A',
 };
 
 export const HEAT_COLORS = [

@@ -26,6 +26,11 @@ interface RenderOptions {
   windowSize?: { width: number; height: number };
 }
 
+/** The tab navigator sets state 32 ms after it mounts or switches, with no visible effect. */
+async function waitForTabTimer() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 /** Renders the whole app on a real database, past the permission gate unless `settings` say so. */
 export async function renderApp(options: RenderOptions = {}) {
   const { database, executeSql, failOn } = await createTestDatabase();
@@ -46,6 +51,7 @@ export async function renderApp(options: RenderOptions = {}) {
     fireEvent(yearPane, 'layout', { nativeEvent: { layout: GRID_PANE } });
     await screen.findByTestId('year-grid');
   }
+  await waitForTabTimer();
   return { database, services, failOn };
 }
 
@@ -59,8 +65,7 @@ export async function typeText(label: string, text: string) {
 
 export async function openTab(name: string) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
-  // The tab navigator sets state on a timer after the switch.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await waitForTabTimer();
 }
 
 export async function returnToForeground() {

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
+import { dismissSnackbar } from '@/stores/snackbar-store';
 import type { RootStackParams } from '@/types/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -42,7 +43,11 @@ export function RootNavigator(): ReactElement {
       onReady={systemUi.hideSplashScreen}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // An earlier screen's Undo would look like the modal's own.
+        screenListeners={({ route }) => (route.name === 'Tabs' ? {} : { focus: dismissSnackbar })}
+      >
         {settings.hasPassedPermissionGate ? (
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
         ) : (

@@ -74,9 +74,12 @@ function DayMarkerChip({
         <AppText {...textProps} weight="medium" style={styles.name}>
           {marker.name}
         </AppText>
-        <AppText {...textProps} variant="secondary" weight="medium" color="accent">
-          {isHalfDay ? t('planning.halfDay.half') : t('planning.halfDay.full')}
-        </AppText>
+        <View style={styles.duration}>
+          <AppText {...textProps} variant="secondary" weight="medium" color="accent">
+            {isHalfDay ? t('planning.halfDay.half') : t('planning.halfDay.full')}
+          </AppText>
+          <Icon name="unfold-more-horizontal" size={14} />
+        </View>
       </Touchable>
       <Touchable
         aria-label={t('markers.remove', { name: marker.name })}
@@ -108,5 +111,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
   },
   name: { flexShrink: 1, fontSize: 14 },
+  duration: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   remove: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

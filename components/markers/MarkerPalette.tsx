@@ -11,6 +11,7 @@ import { useMarkActions } from '@/hooks/markers/use-mark-actions';
 import { useMarkerTypes } from '@/hooks/markers/use-marker-types';
 import { useSelectedMarks } from '@/hooks/markers/use-marks';
 import { useServices } from '@/hooks/use-services';
+import { useRevealRange } from '@/hooks/use-visible-dates';
 import type { DateRange } from '@/types/dates';
 import { countDays } from '@/utils/dates/date-range';
 import { groupMarksByMarker } from '@/utils/markers/statistics';
@@ -45,6 +46,7 @@ function PaletteChips({ range }: MarkerPaletteProps): ReactElement {
   const markers = useMarkerTypes() ?? [];
   const marksByMarker = groupMarksByMarker(useSelectedMarks(range) ?? []);
   const { toggleMarker, removeMarker } = useMarkActions(range);
+  const revealRange = useRevealRange();
   const dayCount = countDays(range);
   const usedMarkers = markers.filter(({ id }) => marksByMarker.has(id));
 
@@ -58,6 +60,7 @@ function PaletteChips({ range }: MarkerPaletteProps): ReactElement {
           isChecked={marksByMarker.get(marker.id)?.length === dayCount}
           onPress={() => {
             haptics.playImpact();
+            revealRange(range);
             toggleMarker(marker, range);
           }}
         />

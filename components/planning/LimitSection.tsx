@@ -15,29 +15,30 @@ interface LimitSectionProps {
   readonly year: number;
 }
 
-/** Renders nothing for a marker without a limit. */
-export function LimitSection({ marker, year }: LimitSectionProps): ReactElement | null {
+export function LimitSection({ marker, year }: LimitSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: markerTypeId, limit } = marker;
   const carryOverDayCount = getCarryOverDayCount(useCarryOversOfMarker(markerTypeId) ?? [], year);
-  if (!limit) return null;
 
-  const count = limit.dayCount;
-  const title =
-    limit.kind === 'rolling'
-      ? t('planning.limit.rollingSummary', { count, windowDayCount: limit.windowDayCount })
-      : t(`planning.limit.yearlySummary.${limit.counting}`, { count });
+  function describeLimit(): { title: string; subtitle?: string } {
+    if (!limit) return { title: t('planning.limit.add'), subtitle: t('planning.limit.addHint') };
+    const count = limit.dayCount;
+    if (limit.kind === 'rolling') {
+      const { windowDayCount } = limit;
+      return { title: t('planning.limit.rollingSummary', { count, windowDayCount }) };
+    }
+    return {
+      title: t(`planning.limit.yearlySummary.${limit.counting}`, { count }),
+      subtitle: t('planning.limit.carryOverSummary', { count: carryOverDayCount, year }),
+    };
+  }
+
   return (
     <Section>
       <ListRow
         hasChevron
-        title={title}
-        subtitle={
-          limit.kind === 'yearly'
-            ? t('planning.limit.carryOverSummary', { count: carryOverDayCount, year })
-            : undefined
-        }
+        {...describeLimit()}
         leading={<IconTile name="gauge" />}
         onPress={() => navigation.navigate('MarkerForm', { markerTypeId })}
       />

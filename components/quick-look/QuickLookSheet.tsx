@@ -1,12 +1,14 @@
 import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useTheme } from '@/hooks/use-theme';
+import { dismissSnackbar } from '@/stores/snackbar-store';
 import { closeQuickLook, useViewStore } from '@/stores/view-store';
 import type { IsoDate } from '@/types/dates';
 
@@ -15,6 +17,8 @@ import { QuickLookContent } from './QuickLookContent';
 // The height is fixed, so the day buttons stay under the finger while the user steps through days.
 const MAX_HEIGHT = 480;
 const MAX_WIDTH = 560;
+// The default spring keeps the backdrop over the grid long after the sheet has left the screen.
+const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 export function QuickLookSheet(): ReactElement | null {
   const date = useViewStore((state) => state.quickLookDate);
@@ -29,6 +33,8 @@ function OpenSheet({ date }: { readonly date: IsoDate }): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = useCallback(() => sheetRef.current?.close(), []);
   useBackButton(closeSheet);
+  // An earlier Undo would look like the sheet's own.
+  useEffect(dismissSnackbar, []);
 
   const height = Math.min(MAX_HEIGHT + insets.bottom, window.height - insets.top - SPACING.lg);
   return (
@@ -36,6 +42,7 @@ function OpenSheet({ date }: { readonly date: IsoDate }): ReactElement {
       ref={sheetRef}
       snapPoints={[height]}
       enableDynamicSizing={false}
+      animationConfigs={SLIDE}
       enablePanDownToClose
       onClose={closeQuickLook}
       // By default the whole sheet is one accessibility element, which hides its content.

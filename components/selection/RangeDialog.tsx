@@ -7,11 +7,9 @@ import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { DialogActions } from '@/components/ui/DialogActions';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToday } from '@/hooks/use-today';
-import { useVisibleYear } from '@/hooks/use-visible-dates';
+import { useRevealRange } from '@/hooks/use-visible-dates';
 import { selectRange, useSelectionStore } from '@/stores/selection-store';
-import { showYear } from '@/stores/view-store';
-import { countDays, createRange, getYearRange, intersectRanges } from '@/utils/dates/date-range';
-import { getYear } from '@/utils/dates/iso-date';
+import { countDays, createRange } from '@/utils/dates/date-range';
 
 interface RangeDialogProps {
   readonly onClose: () => void;
@@ -20,7 +18,7 @@ interface RangeDialogProps {
 /** Selects a range without dragging, which is also how one crosses New Year. */
 export function RangeDialog({ onClose }: RangeDialogProps): ReactElement {
   const { t } = useTranslation();
-  const visibleYear = useVisibleYear();
+  const revealRange = useRevealRange();
   const today = useToday();
   const selection = useSelectionStore((state) => state.selection);
   const [range, setRange] = useState(selection ?? createRange(today));
@@ -28,7 +26,7 @@ export function RangeDialog({ onClose }: RangeDialogProps): ReactElement {
   function confirmRange(): void {
     onClose();
     selectRange(range);
-    if (!intersectRanges(range, getYearRange(visibleYear))) showYear(getYear(range.start));
+    revealRange(range);
   }
 
   return (

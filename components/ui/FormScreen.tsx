@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -44,9 +44,6 @@ export function FormScreen<Input extends FieldValues, Output>({
   const [isSaving, setIsSaving] = useState(false);
   // A second tap can arrive before `isSaving` renders.
   const hasStartedWrite = useRef(false);
-
-  // An earlier screen's Undo would look like this form's.
-  useEffect(dismissSnackbar, []);
 
   async function writeAndClose(write: () => Promise<unknown>): Promise<void> {
     if (hasStartedWrite.current) return;

@@ -20,16 +20,26 @@ import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
 /**
- * Shows the current message at the bottom of its parent. Each screen mounts one, because on iOS a
+ * Shows the current message at an edge of its parent. Each screen mounts one, because on iOS a
  * modal screen covers everything that the root draws.
  */
-export function Snackbar(): ReactElement | null {
+export function Snackbar({
+  edge = 'bottom',
+}: {
+  readonly edge?: 'top' | 'bottom';
+}): ReactElement | null {
   const hostId = useId();
   useFocusEffect(useCallback(() => registerSnackbarHost(hostId), [hostId]));
   const message = useSnackbarStore((state) =>
     state.hostIds.at(-1) === hostId ? state.message : null,
   );
-  return message && <SnackbarContent message={message} />;
+  return (
+    message && (
+      <View style={[styles.anchor, styles[edge]]}>
+        <SnackbarContent message={message} />
+      </View>
+    )
+  );
 }
 
 function SnackbarContent({ message }: { readonly message: SnackbarMessage }): ReactElement {
@@ -43,37 +53,35 @@ function SnackbarContent({ message }: { readonly message: SnackbarMessage }): Re
   useEffect(() => screenReader.announce(text), [screenReader, message, text]);
 
   return (
-    <View style={styles.anchor}>
-      <Animated.View
-        entering={FadeIn.duration(150)}
-        style={[
-          styles.snackbar,
-          { backgroundColor: colors.inverseSurface, boxShadow: `0 4px 14px ${colors.shadow}` },
-        ]}
-      >
-        <AppText color="onInverseSurface" style={styles.text}>
-          {text}
-        </AppText>
-        {onUndo && (
-          <TextButton
-            label={t('common.undo')}
-            color="inverseAccent"
-            onPress={() => {
-              dismissSnackbar();
-              onUndo();
-            }}
-          />
-        )}
-        {isPersistent && (
-          <IconButton
-            icon="close"
-            label={t('common.dismiss')}
-            color="inverseAccent"
-            onPress={dismissSnackbar}
-          />
-        )}
-      </Animated.View>
-    </View>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[
+        styles.snackbar,
+        { backgroundColor: colors.inverseSurface, boxShadow: `0 4px 14px ${colors.shadow}` },
+      ]}
+    >
+      <AppText color="onInverseSurface" style={styles.text}>
+        {text}
+      </AppText>
+      {onUndo && (
+        <TextButton
+          label={t('common.undo')}
+          color="inverseAccent"
+          onPress={() => {
+            dismissSnackbar();
+            onUndo();
+          }}
+        />
+      )}
+      {isPersistent && (
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color="inverseAccent"
+          onPress={dismissSnackbar}
+        />
+      )}
+    </Animated.View>
   );
 }
 
@@ -82,10 +90,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: SPACING.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  top: { top: SPACING.xs },
+  bottom: { bottom: SPACING.sm },
   snackbar: {
     width: '100%',
     maxWidth: 480,

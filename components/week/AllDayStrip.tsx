@@ -29,7 +29,7 @@ import { GUTTER_WIDTH } from '@/utils/week/week-geometry';
 import { OverflowButton } from './OverflowButton';
 
 const ROW_HEIGHT = 24;
-const MIN_ICON_COLUMN_WIDTH = 48;
+const MIN_ICON_COLUMN_WIDTH = 43;
 const MAX_ROW_COUNT = 3;
 const SHORT_MAX_ROW_COUNT = 2;
 

@@ -57,7 +57,8 @@ export function YearPane({ onScrollableChange }: YearPaneProps): ReactElement {
           {geometry && <YearPager geometry={geometry} />}
         </View>
       </View>
-      <Snackbar />
+      {/* At the bottom, its Undo would take the taps meant for the last days of December. */}
+      <Snackbar edge="top" />
     </View>
   );
 }

@@ -131,6 +131,17 @@ describe('changing the year', () => {
     expect(await findYearTitle(2027)).toBeOnTheScreen();
   });
 
+  it("returns to the selection's year when it is marked", async () => {
+    await renderApp({ records: { markerTypes: [buildMarkerType()] } });
+    await tapDay('10-20');
+    await swipeGrid(-150);
+
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Vacation' }));
+    await screen.findByText('Undo');
+
+    expect(await findYearTitle(2027)).toBeOnTheScreen();
+  });
+
   it('rolls today over on foreground', async () => {
     let today = '2027-12-31';
     await renderApp({ services: { getCurrentTime: () => toLocalTime(today, 9) } });

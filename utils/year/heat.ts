@@ -26,12 +26,16 @@ export function computeYearHeat(year: number, events: readonly DeviceEvent[]): Y
   // Thousands of events share a few hundred dates.
   const getDayIndex = memoize((date: IsoDate) => toEpochDay(date) - firstEpochDay);
 
-  for (const event of events) {
-    const firstIndex = Math.max(0, getDayIndex(event.dates.start));
-    const lastIndex = Math.min(dayCount - 1, getDayIndex(event.dates.end));
-    for (let index = firstIndex; index <= lastIndex; index++) {
+  for (const { dates, allDay } of events) {
+    const firstIndex = getDayIndex(dates.start);
+    const lastIndex = dates.end === dates.start ? firstIndex : getDayIndex(dates.end);
+    for (
+      let index = firstIndex < 0 ? 0 : firstIndex;
+      index <= lastIndex && index < dayCount;
+      index++
+    ) {
       eventCounts[index] = (eventCounts[index] ?? 0) + 1;
-      busyValues[index] = (busyValues[index] ?? 0) + (event.allDay ? 1 + ALL_DAY_EXTRA : 1);
+      busyValues[index] = (busyValues[index] ?? 0) + (allDay ? 1 + ALL_DAY_EXTRA : 1);
     }
   }
 

@@ -160,7 +160,7 @@ export function buildMarkerLayers(
   theme: Theme,
 ): GridLayer[] {
   const builder = createLayerBuilder(geometry);
-  const getShapeCache = memoize((_style: MarkerStyle) => new Map<number, string>());
+  const getShapeCache = memoize((_style: MarkerStyle): Record<number, string> => ({}));
   const markerStrokes = [...groupStrokesByMarker(cells)].sort(
     ([first], [second]) =>
       PAINT_ORDER[first.style] - PAINT_ORDER[second.style] || first.sortOrder - second.sortOrder,
@@ -175,8 +175,7 @@ export function buildMarkerLayers(
     for (const stroke of strokes) {
       const { cell } = stroke;
       const shapeKey = getShapeKey(stroke);
-      const shape = shapes.get(shapeKey) ?? drawStroke(stroke, geometry);
-      shapes.set(shapeKey, shape);
+      const shape = (shapes[shapeKey] ??= drawStroke(stroke, geometry));
       builder.addShape(cell.hasFill ? paintOnFill : paint, cell, shape);
 
       // The unmarked half is pale rather than empty, so the dark day number reads in both themes.

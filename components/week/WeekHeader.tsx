@@ -91,7 +91,7 @@ export function WeekHeader({
         </>
       )}
       <IconButton
-        icon="calendar-today"
+        icon="calendar-today-outline"
         label={t('week.thisWeek')}
         onPress={() => showWeek(today)}
       />

@@ -15,30 +15,29 @@ interface LimitSectionProps {
   readonly year: number;
 }
 
-export function LimitSection({ marker, year }: LimitSectionProps): ReactElement {
+/** Renders nothing for a marker without a limit. */
+export function LimitSection({ marker, year }: LimitSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: markerTypeId, limit } = marker;
   const carryOverDayCount = getCarryOverDayCount(useCarryOversOfMarker(markerTypeId) ?? [], year);
+  if (!limit) return null;
 
-  function describeLimit(): { title: string; subtitle?: string } {
-    if (!limit) return { title: t('planning.limit.add'), subtitle: t('planning.limit.addHint') };
-    const count = limit.dayCount;
-    if (limit.kind === 'rolling') {
-      const { windowDayCount } = limit;
-      return { title: t('planning.limit.rollingSummary', { count, windowDayCount }) };
-    }
-    return {
-      title: t(`planning.limit.yearlySummary.${limit.counting}`, { count }),
-      subtitle: t('planning.limit.carryOverSummary', { count: carryOverDayCount, year }),
-    };
-  }
-
+  const count = limit.dayCount;
+  const title =
+    limit.kind === 'rolling'
+      ? t('planning.limit.rollingSummary', { count, windowDayCount: limit.windowDayCount })
+      : t(`planning.limit.yearlySummary.${limit.counting}`, { count });
   return (
     <Section>
       <ListRow
         hasChevron
-        {...describeLimit()}
+        title={title}
+        subtitle={
+          limit.kind === 'yearly'
+            ? t('planning.limit.carryOverSummary', { count: carryOverDayCount, year })
+            : undefined
+        }
         leading={<IconTile name="gauge" />}
         onPress={() => navigation.navigate('MarkerForm', { markerTypeId })}
       />
